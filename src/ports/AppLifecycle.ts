@@ -1,0 +1,4 @@
+export interface AppLifecycle {
+  /** Calls `listener` when the user leaves or returns to the app. Returns its removal function. */
+  addListener(listener: (isForeground: boolean) => void): () => void;
+}

@@ -1,0 +1,28 @@
+import { join } from 'node:path';
+
+import type { PdfReader } from '../../src/ports/PdfReader';
+import type { EngineServices } from '../../src/ports/Services';
+import { createNodeDatabaseProvider, type NodeDatabaseOptions } from './createNodeDatabaseProvider';
+import { createNodeFileSystem } from './createNodeFileSystem';
+import { createNodeZipReader } from './createNodeZipReader';
+import { createWorkerPort } from './workerPort';
+
+export interface NodeEngineOptions extends NodeDatabaseOptions {
+  /** The internal volume's directory, then those of SD cards. */
+  readonly volumePaths: readonly string[];
+}
+
+/** One PDFium thread serves the whole process, as on the phone. */
+const pdfWorker = createWorkerPort(join(__dirname, 'pdfWorker.ts'));
+
+export const terminatePdfWorker = pdfWorker.terminateWorker;
+
+export function createNodeEngineServices(options: NodeEngineOptions): EngineServices {
+  return {
+    clock: { getCurrentTimeMs: () => Date.now() },
+    databaseProvider: createNodeDatabaseProvider(options),
+    fileSystem: createNodeFileSystem(options.volumePaths),
+    pdfReader: pdfWorker.port as PdfReader,
+    zipReader: createNodeZipReader(),
+  };
+}

@@ -1,0 +1,14 @@
+/** Replaces the native halves of third-party UI libraries with the mocks that they ship. */
+
+import { configure } from '@testing-library/react-native';
+
+jest.mock('react-native-worklets', () =>
+  jest.requireActual<object>('react-native-worklets/src/mock'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual<{ default: object }>('react-native-safe-area-context/jest/mock').default,
+);
+
+// The app does real file and database work, which can be slow on a busy machine.
+configure({ asyncUtilTimeout: 20_000 });
