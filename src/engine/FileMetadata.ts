@@ -1,0 +1,6 @@
+export interface FileMetadata {
+  readonly path: string;
+  readonly name: string;
+  readonly sizeBytes: number;
+  readonly modifiedAtMs: number;
+}
