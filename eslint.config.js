@@ -8,7 +8,8 @@ const LAYERS = [
   ['features'],
   ['state', 'ui'],
   ['domain'],
-  ['engine', 'user-data'],
+  ['user-data'],
+  ['engine'],
   ['database'],
   ['ports'],
 ];

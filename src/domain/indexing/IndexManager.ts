@@ -1,0 +1,35 @@
+import type { IndexJobKind } from '../../engine/indexing/IndexJob';
+import type { IndexSettings } from '../../engine/indexing/IndexSettings';
+import type { ReadonlyStore } from '../../engine/ReadonlyStore';
+
+export interface IndexManagerState {
+  readonly settings: IndexSettings;
+  /** The user has pressed Build index at least once. */
+  readonly isSetupComplete: boolean;
+  /** The index holds a file, or a job has completed. */
+  readonly hasIndex: boolean;
+  /** A corrupt index was replaced, and the user has not dismissed the notice. */
+  readonly wasIndexReset: boolean;
+}
+
+/** Decides when the indexer runs. Job progress is in `Indexer.jobStore`. */
+export interface IndexManager {
+  readonly store: ReadonlyStore<IndexManagerState>;
+
+  /** Saves `settings` and starts a job. */
+  completeSetup(settings: IndexSettings): Promise<void>;
+
+  /** Saves and applies `changes`, then updates the index unless the user has stopped indexing. */
+  updateSettings(changes: Partial<IndexSettings>): Promise<void>;
+
+  /** Resolves when the job has started. Does nothing without storage access. */
+  startJob(kind: IndexJobKind): Promise<void>;
+
+  /** After a pause or a cancellation only the user restarts indexing, also in a later launch. */
+  pauseJob(): Promise<void>;
+  resumeJob(): Promise<void>;
+  cancelJob(): Promise<void>;
+
+  dismissResetNotice(): void;
+  dispose(): void;
+}
