@@ -3,15 +3,18 @@ import { createContext } from 'react';
 import type { FileMetadata } from '../engine/FileMetadata';
 import { useRequiredContext } from './useRequiredContext';
 
+/** Resolves to `false` if the action was blocked or the user backed out. */
+export type BatchAction = (files: readonly FileMetadata[]) => Promise<boolean>;
+
 /**
  * Each action checks access and stale files, shows its own dialogs, progress and outcome, and never
- * rejects. A batch action resolves to `false` if it was blocked or the user backed out.
+ * rejects.
  */
 export interface FileActions {
-  readonly copyFiles: (files: readonly FileMetadata[]) => Promise<boolean>;
-  readonly moveFiles: (files: readonly FileMetadata[]) => Promise<boolean>;
-  readonly deleteFiles: (files: readonly FileMetadata[]) => Promise<boolean>;
-  readonly shareFiles: (files: readonly FileMetadata[]) => Promise<boolean>;
+  readonly copyFiles: BatchAction;
+  readonly moveFiles: BatchAction;
+  readonly deleteFiles: BatchAction;
+  readonly shareFiles: BatchAction;
   readonly openExternally: (file: FileMetadata) => Promise<void>;
   readonly showInDirectory: (file: FileMetadata) => Promise<void>;
 }

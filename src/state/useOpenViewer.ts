@@ -1,0 +1,31 @@
+import { useCallback } from 'react';
+
+import { useRootNavigation, type RootParamList } from './routes';
+import { useRuntime } from './RuntimeContext';
+import { useShowSnackbar } from './SnackbarContext';
+import { useRunAction } from './useRunAction';
+
+export const MISSING_FILE_MESSAGE = 'File no longer exists';
+
+/**
+ * Returns a stable function that opens the Viewer, unless the file has been deleted. An unreachable
+ * file still opens, because the index can hold its text.
+ */
+export function useOpenViewer(): (params: RootParamList['Viewer']) => void {
+  const { indexer } = useRuntime().engine;
+  const navigation = useRootNavigation();
+  const runAction = useRunAction();
+  const showSnackbar = useShowSnackbar();
+
+  return useCallback(
+    (params) =>
+      runAction(async () => {
+        if ((await indexer.checkFile(params.path)) === 'missing') {
+          showSnackbar({ message: MISSING_FILE_MESSAGE });
+        } else {
+          navigation.navigate('Viewer', params);
+        }
+      }, 'That file didn’t open. Try again.'),
+    [indexer, navigation, runAction, showSnackbar],
+  );
+}
