@@ -1,0 +1,143 @@
+/**
+ * Lays out the text of a marked-up document as lines.
+ *
+ * A separator is written only between two pieces of text, so empty paragraphs and cells leave
+ * nothing behind, and the end of a table cell replaces the end of its last paragraph.
+ */
+
+import { collapseWhitespace } from './collapseWhitespace';
+import { checkCharacterCount } from './limits';
+
+/** Longer collapsible text is written out without waiting for the end of its paragraph. */
+const MAX_COLLAPSIBLE_LENGTH = 16_384;
+
+export interface TextBuffer {
+  readonly appendText: (text: string) => void;
+  /** Appends text in which a run of whitespace is displayed as one space, as in HTML. */
+  readonly appendCollapsibleText: (text: string) => void;
+  readonly endWord: () => void;
+  readonly endParagraph: () => void;
+  readonly endCell: () => void;
+  /** Unlike the end of a paragraph, this line end is final. */
+  readonly endLine: () => void;
+  /**
+   * An aside is a note or a text box that is anchored inside a paragraph. Its text is moved behind
+   * that paragraph, where it does not interrupt a word or a phrase.
+   */
+  readonly beginAside: () => void;
+  readonly endAside: () => void;
+  /** Removes and returns the text that is laid out so far. */
+  readonly takeText: () => string;
+}
+
+/** The main text or one aside. */
+interface TextFlow {
+  text: string;
+  pendingSeparator: '' | ' ' | '\t' | '\n';
+  pendingAsides: string;
+  isLineEmpty: boolean;
+}
+
+function createFlow(): TextFlow {
+  return { text: '', pendingSeparator: '', pendingAsides: '', isLineEmpty: true };
+}
+
+export function createTextBuffer(): TextBuffer {
+  const mainFlow = createFlow();
+  const outerFlows: TextFlow[] = [];
+  let flow = mainFlow;
+  let collapsibleText = '';
+
+  function writeText(text: string): void {
+    if (text !== '') {
+      flow.text += flow.pendingSeparator + text;
+      flow.pendingSeparator = '';
+      flow.isLineEmpty = false;
+    }
+  }
+
+  function requestSpace(): void {
+    if (!flow.isLineEmpty && flow.pendingSeparator === '') {
+      flow.pendingSeparator = ' ';
+    }
+  }
+
+  function flushCollapsibleText(): void {
+    if (collapsibleText === '') {
+      return;
+    }
+    const text = collapseWhitespace(collapsibleText);
+    collapsibleText = '';
+    const hasLeadingSpace = text.startsWith(' ');
+    const hasTrailingSpace = text.endsWith(' ');
+    if (hasLeadingSpace) {
+      requestSpace();
+    }
+    writeText(text.slice(hasLeadingSpace ? 1 : 0, hasTrailingSpace ? -1 : text.length));
+    if (hasTrailingSpace) {
+      requestSpace();
+    }
+  }
+
+  function endLine(): void {
+    flushCollapsibleText();
+    flow.text += (flow.isLineEmpty ? '' : '\n') + flow.pendingAsides;
+    flow.pendingSeparator = '';
+    flow.pendingAsides = '';
+    flow.isLineEmpty = true;
+  }
+
+  function endBlock(separator: '\t' | '\n'): void {
+    flushCollapsibleText();
+    if (flow.pendingAsides !== '') {
+      endLine();
+    } else if (!flow.isLineEmpty && flow.pendingSeparator !== '\t') {
+      flow.pendingSeparator = separator;
+    }
+  }
+
+  return {
+    appendText(text) {
+      flushCollapsibleText();
+      writeText(text);
+      checkCharacterCount(flow.text.length);
+    },
+    appendCollapsibleText(text) {
+      collapsibleText += text;
+      checkCharacterCount(flow.text.length + collapsibleText.length);
+    },
+    endWord() {
+      flushCollapsibleText();
+      requestSpace();
+    },
+    endParagraph: () => endBlock('\n'),
+    endCell: () => endBlock('\t'),
+    endLine,
+    beginAside() {
+      flushCollapsibleText();
+      outerFlows.push(flow);
+      flow = createFlow();
+    },
+    endAside() {
+      endLine();
+      const asideText = flow.text;
+      flow = outerFlows.pop() ?? mainFlow;
+      flow.pendingAsides += asideText;
+      checkCharacterCount(flow.pendingAsides.length);
+    },
+    takeText() {
+      if (collapsibleText.length > MAX_COLLAPSIBLE_LENGTH) {
+        flushCollapsibleText();
+      }
+      const { text } = mainFlow;
+      mainFlow.text = '';
+      return text;
+    },
+  };
+}
+
+/** Ends the current line, then removes and returns all text. */
+export function takeLines(buffer: TextBuffer): string {
+  buffer.endLine();
+  return buffer.takeText();
+}

@@ -1,0 +1,107 @@
+import type { TextBuffer } from '../createTextBuffer';
+import { createDrawingRules } from '../ooxml/createDrawingRules';
+import { shareRule, SKIPPED_ELEMENT, type ElementRules } from '../xml/ElementRule';
+import { decodeCodePoint, decodeSymbol } from './symbols';
+
+const SKIPPED_ELEMENTS = [
+  // Tracked deletions, and the origin of moved text.
+  'w:del',
+  'w:moveFrom',
+  // Ruby readings.
+  'w:rt',
+  // Formatting. A `w:tab` in here is a tab stop, not a character.
+  'w:pPr',
+  'w:rPr',
+  'w:tblPr',
+  'w:tcPr',
+];
+
+/** Reads WordprocessingML: the body, a header, a footer, notes or comments. */
+export function createWordRules(buffer: TextBuffer): ElementRules {
+  return {
+    ...createDrawingRules(buffer),
+    ...createRunTextRules(buffer),
+    ...createDropDownRules(buffer),
+    ...shareRule(SKIPPED_ELEMENTS, SKIPPED_ELEMENT),
+    ...shareRule(['w:tab', 'w:ptab'], { onOpen: () => buffer.appendText('\t') }),
+    ...shareRule(['w:br', 'w:cr'], { onOpen: buffer.endParagraph }),
+    'w:noBreakHyphen': { onOpen: () => buffer.appendText('-') },
+    'w:sym': {
+      onOpen: (getAttribute) =>
+        buffer.appendText(decodeSymbol(getAttribute('w:font'), getAttribute('w:char'))),
+    },
+    'w16se:symEx': {
+      onOpen: (getAttribute) => buffer.appendText(decodeCodePoint(getAttribute('w16se:char'))),
+    },
+    'w:tc': { onClose: buffer.endCell },
+    'w:tr': { onOpen: buffer.endLine, onClose: buffer.endLine },
+    ...shareRule(['w:txbxContent', 'a:txBody'], {
+      onOpen: buffer.beginAside,
+      onClose: buffer.endAside,
+    }),
+    // WordArt and watermarks.
+    'v:textpath': {
+      onOpen(getAttribute) {
+        buffer.beginAside();
+        buffer.appendText(getAttribute('string') ?? '');
+      },
+      onClose: buffer.endAside,
+    },
+  };
+}
+
+/**
+ * A field runs from `begin` over its code to `separate`, and over its result to `end`. Its code is
+ * mostly `w:instrText`, which has no rule, but the result of a field nested in the code is `w:t`.
+ */
+function createRunTextRules(buffer: TextBuffer): ElementRules {
+  const openFields: ('code' | 'result')[] = [];
+  return {
+    'w:t': {
+      onText(text) {
+        if (!openFields.includes('code')) {
+          buffer.appendText(text);
+        }
+      },
+    },
+    'w:fldChar': {
+      onOpen(getAttribute) {
+        const type = getAttribute('w:fldCharType');
+        if (type !== 'begin') {
+          openFields.pop();
+        }
+        if (type !== 'end') {
+          openFields.push(type === 'begin' ? 'code' : 'result');
+        }
+      },
+    },
+    'w:p': {
+      onClose() {
+        // A field that is never closed must not hide the rest of the document.
+        openFields.length = 0;
+        buffer.endParagraph();
+      },
+    },
+  };
+}
+
+/** A drop-down form field has no result run. It shows the list entry at the index `w:result`. */
+function createDropDownRules(buffer: TextBuffer): ElementRules {
+  let entries: string[] = [];
+  let selectedIndex = 0;
+  return {
+    'w:ddList': {
+      onOpen() {
+        entries = [];
+        selectedIndex = 0;
+      },
+      onClose: () => buffer.appendText(entries[selectedIndex] ?? ''),
+    },
+    'w:result': {
+      onOpen(getAttribute) {
+        selectedIndex = Number(getAttribute('w:val'));
+      },
+    },
+    'w:listEntry': { onOpen: (getAttribute) => entries.push(getAttribute('w:val') ?? '') },
+  };
+}
