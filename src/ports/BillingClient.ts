@@ -27,9 +27,17 @@ export interface BillingClient {
     replacedPurchase: StorePurchase | null,
   ): Promise<StorePurchase>;
 
+  /** Google Play refunds a purchase that is not acknowledged within three days. */
   acknowledgePurchase(purchase: StorePurchase): Promise<void>;
 
-  openSubscriptionManagement(): Promise<void>;
+  /**
+   * Calls `listener` when the store reports a new or changed purchase, such as a pending payment
+   * that completes. Returns its removal function.
+   */
+  addPurchaseListener(listener: () => void): () => void;
+
+  /** Opens the store's page on which the user cancels `productId` or fixes its payment. */
+  openSubscriptionManagement(productId: string): Promise<void>;
 }
 
 export type BillingErrorCode = 'cancelled' | 'refused' | 'already-owned' | 'unreachable' | 'other';

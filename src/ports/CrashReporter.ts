@@ -6,6 +6,13 @@ export interface CrashReport {
 
 export type CrashAttributeName = 'indexState' | 'entitlementLevel';
 
+export interface UncaughtErrorHandlers {
+  /** Receives unhandled rejections, and uncaught errors that the process survives. */
+  readonly recordError: (error: unknown) => void;
+  /** A fatal error ends the process with a native crash, which holds only the returned report. */
+  readonly sanitizeFatalError: (error: unknown) => CrashReport;
+}
+
 /** Queues reports on the device and uploads them later. No method throws or rejects. */
 export interface CrashReporter {
   /** `false` in a build without a Firebase configuration, where the methods do nothing. */
@@ -16,6 +23,6 @@ export interface CrashReporter {
   setAttribute(name: CrashAttributeName, value: string): Promise<void>;
   recordReport(report: CrashReport): Promise<void>;
 
-  /** Calls `listener` for uncaught errors and unhandled rejections. Returns its removal function. */
-  addUncaughtErrorListener(listener: (error: unknown) => void): () => void;
+  /** Replaces the previous handlers. They stay installed until the process ends. */
+  setUncaughtErrorHandlers(handlers: UncaughtErrorHandlers): void;
 }

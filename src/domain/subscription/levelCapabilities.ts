@@ -17,3 +17,8 @@ const LEVEL_CAPABILITIES: Record<SubscriptionLevel, Record<PaidFeature, boolean>
 export function isFeatureAllowed(level: SubscriptionLevel, feature: PaidFeature): boolean {
   return LEVEL_CAPABILITIES[level][feature];
 }
+
+/** Returns the levels that include `feature`, in ascending order. */
+export function listLevelsWithFeature(feature: PaidFeature): SubscriptionLevel[] {
+  return SUBSCRIPTION_LEVELS.filter((level) => isFeatureAllowed(level, feature));
+}
