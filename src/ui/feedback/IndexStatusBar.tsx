@@ -1,0 +1,87 @@
+import Pause from 'lucide-react-native/icons/pause';
+import Play from 'lucide-react-native/icons/play';
+import { View } from 'react-native';
+
+import type { IndexJob } from '../../engine/indexing/IndexJob';
+import { IconButton } from '../controls/IconButton';
+import { RipplePressable } from '../controls/RipplePressable';
+import { formatCount, getProgressPercent, joinDetails } from '../format';
+import { AppText } from '../text/AppText';
+import { createThemedStyles, gutters, MIN_TOUCH_TARGET, radii, spacing } from '../theme';
+import { ProgressBar } from './ProgressBar';
+
+interface IndexStatusBarProps {
+  readonly job: IndexJob;
+  readonly onOpen: () => void;
+  readonly onPause: () => void;
+  readonly onResume: () => void;
+}
+
+function formatJobStatus(job: IndexJob): string | null {
+  const percentLabel = job.queuedCount !== null && `${getProgressPercent(job)}%`;
+  switch (job.state) {
+    case 'scanning':
+      return joinDetails('Scanning', formatCount(job.scannedCount, 'file'));
+    case 'extracting':
+      return joinDetails('Indexing', percentLabel);
+    case 'paused':
+      return joinDetails('Paused', percentLabel);
+    default:
+      return null;
+  }
+}
+
+/** Renders nothing unless `job` is scanning, extracting or paused. Has a `Banner`'s margins. */
+export function IndexStatusBar({ job, onOpen, onPause, onResume }: IndexStatusBarProps) {
+  const styles = useStyles();
+  const status = formatJobStatus(job);
+  if (status === null) {
+    return null;
+  }
+
+  const isPaused = job.state === 'paused';
+  const buttonProps = isPaused
+    ? { icon: Play, label: 'Resume indexing', onPress: onResume }
+    : { icon: Pause, label: 'Pause indexing', onPress: onPause };
+  return (
+    <View style={styles.container}>
+      <RipplePressable aria-label={`${status}, show progress`} onPress={onOpen} style={styles.card}>
+        <View style={styles.texts}>
+          <AppText variant="labelLarge">{status}</AppText>
+          <AppText variant="bodySmall" color="onSurfaceVariant">
+            {isPaused ? 'Some files aren’t read yet' : 'More matches may appear'}
+          </AppText>
+        </View>
+        <ProgressBar
+          label="Indexing progress"
+          percent={job.state === 'scanning' ? null : getProgressPercent(job)}
+        />
+      </RipplePressable>
+      <View style={styles.button}>
+        <IconButton {...buttonProps} color="primary" iconSize={20} />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  container: { justifyContent: 'center', marginHorizontal: gutters.card, marginBottom: spacing.sm },
+  card: {
+    minHeight: 56,
+    justifyContent: 'center',
+    gap: spacing.inline,
+    paddingStart: spacing.lg,
+    paddingEnd: MIN_TOUCH_TARGET + spacing.md,
+    paddingVertical: spacing.md,
+    borderRadius: radii.card,
+    backgroundColor: colors.surfaceBright,
+  },
+  texts: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
+  button: { position: 'absolute', end: spacing.xs },
+}));

@@ -1,0 +1,67 @@
+import { StyleSheet, View } from 'react-native';
+
+import type { TextRange } from '../../engine/analysis/TextChunk';
+import { findCharacterBoundary, isRightToLeft, shiftRanges } from '../format';
+import { HighlightedText } from '../text/HighlightedText';
+import type { TextVariant } from '../theme';
+
+const MAX_UNSPLIT_LENGTH = 28;
+const SUFFIX_LENGTH = 13;
+const NO_BREAK_SPACE = '\u00A0';
+
+interface FileNameTextProps {
+  readonly name: string;
+  readonly highlights?: readonly TextRange[];
+  readonly variant?: TextVariant;
+}
+
+/** One line that truncates in the middle. A long name is a shrinking prefix and a fixed suffix. */
+export function FileNameText({ name, highlights = [], variant = 'titleSmall' }: FileNameTextProps) {
+  const lineProps = { variant, numberOfLines: 1 };
+
+  // Two text views would break the order and the joining of right-to-left letters.
+  if (
+    name.length <= MAX_UNSPLIT_LENGTH ||
+    isRightToLeft(name) ||
+    isRightToLeft(name.slice(-SUFFIX_LENGTH))
+  ) {
+    return (
+      <HighlightedText
+        {...lineProps}
+        text={name}
+        highlights={highlights}
+        ellipsizeMode="middle"
+        style={styles.shrinkingText}
+      />
+    );
+  }
+
+  const suffixOffset = findCharacterBoundary(name, name.length - SUFFIX_LENGTH);
+  // An ordinary space has no width at either end of a line.
+  const text = name.replaceAll(' ', NO_BREAK_SPACE);
+  return (
+    <View aria-label={name} style={styles.row}>
+      <HighlightedText
+        {...lineProps}
+        aria-hidden
+        text={text.slice(0, suffixOffset)}
+        highlights={highlights}
+        style={styles.shrinkingText}
+      />
+      <HighlightedText
+        {...lineProps}
+        aria-hidden
+        text={text.slice(suffixOffset)}
+        highlights={shiftRanges(highlights, -suffixOffset)}
+        ellipsizeMode="head"
+        style={styles.suffix}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexShrink: 1 },
+  shrinkingText: { flexShrink: 1, textAlign: 'left' },
+  suffix: { flexShrink: 0, maxWidth: '70%' },
+});

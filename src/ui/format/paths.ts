@@ -1,0 +1,44 @@
+import { isWithinDirectory } from '../../engine/paths';
+import type { StorageVolume } from '../../ports/FileSystem';
+
+export function formatVolumeName(volume: StorageVolume): string {
+  return volume.kind === 'internal' ? 'Internal storage' : volume.label || 'SD card';
+}
+
+function findVolume(path: string, volumes: readonly StorageVolume[]): StorageVolume | undefined {
+  return volumes.find((volume) => isWithinDirectory(path, volume.path));
+}
+
+/** "Internal storage/Download". A path on no mounted volume is returned unchanged. */
+export function formatFullDirectoryPath(
+  directoryPath: string,
+  volumes: readonly StorageVolume[],
+): string {
+  const volume = findVolume(directoryPath, volumes);
+  return volume
+    ? formatVolumeName(volume) + directoryPath.slice(volume.path.length)
+    : directoryPath;
+}
+
+/** "Documents/Home", "SD card/Books". Internal storage is named only for its root. */
+export function formatDirectoryPath(
+  directoryPath: string,
+  volumes: readonly StorageVolume[],
+): string {
+  const volume = findVolume(directoryPath, volumes);
+  if (volume?.kind === 'internal' && directoryPath !== volume.path) {
+    return directoryPath.slice(volume.path.length + 1);
+  }
+  return formatFullDirectoryPath(directoryPath, volumes);
+}
+
+/** Replaces leading segments with an ellipsis to fit `maxLength`. The last segment always stays. */
+export function shortenPath(displayPath: string, maxLength: number): string {
+  const segments = displayPath.split('/');
+  let shortenedPath = displayPath;
+  while (shortenedPath.length > maxLength && segments.length > 1) {
+    segments.shift();
+    shortenedPath = `…/${segments.join('/')}`;
+  }
+  return shortenedPath;
+}

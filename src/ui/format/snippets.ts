@@ -1,0 +1,71 @@
+import type { TextRange } from '../../engine/analysis/TextChunk';
+import type { Snippet } from '../../engine/search/SearchEngine';
+import { DETAIL_SEPARATOR } from './labels';
+import { findCharacterBoundary, shiftRanges, splitByHighlights } from './textSegments';
+
+export type SnippetContent = Pick<
+  Snippet,
+  'text' | 'highlights' | 'isStartClipped' | 'isEndClipped'
+>;
+
+/** In Latin characters. A full-width character counts as two. */
+const MAX_LEADING_WIDTH = 35;
+const FULL_WIDTH_PATTERN = /[\u2E80-\uA4CF\uAC00-\uD7A3\uF900-\uFAFF\uFF00-\uFF60]/;
+/** The most text that is dropped in order to start at a whole word. */
+const MAX_PARTIAL_WORD_LENGTH = 15;
+
+function getDisplayWidth(character: string): number {
+  return character === '\t' || FULL_WIDTH_PATTERN.test(character) ? 2 : 1;
+}
+
+/** Shortens the text before the first highlight, so that the highlight shows within two lines. */
+export function trimLeadingContext(snippet: SnippetContent): SnippetContent {
+  const { text, highlights } = snippet;
+  const hitOffset = highlights[0]?.start ?? 0;
+
+  let cutOffset = hitOffset;
+  for (let width = 0; cutOffset > 0 && width < MAX_LEADING_WIDTH; cutOffset -= 1) {
+    width += getDisplayWidth(text.charAt(cutOffset - 1));
+  }
+  if (text.slice(0, cutOffset).trim() === '') {
+    return snippet;
+  }
+
+  const partialWordLength = text.slice(cutOffset - 1, hitOffset).search(/\s/);
+  const startOffset =
+    partialWordLength >= 0 && partialWordLength <= MAX_PARTIAL_WORD_LENGTH
+      ? cutOffset + partialWordLength
+      : findCharacterBoundary(text, cutOffset);
+  return {
+    text: text.slice(startOffset),
+    highlights: shiftRanges(highlights, -startOffset),
+    isStartClipped: true,
+    isEndClipped: snippet.isEndClipped,
+  };
+}
+
+/** Tabs separate table cells, unless they indent a line. In a table, so do line breaks. */
+function collapseWhitespace(text: string, isTable: boolean): string {
+  return text.replace(/\s+/g, (run) => (isTable && /[\t\n]/.test(run) ? DETAIL_SEPARATOR : ' '));
+}
+
+/** Returns the snippet as one paragraph, with an ellipsis at each clipped end. */
+export function formatSnippet(snippet: SnippetContent): Pick<Snippet, 'text' | 'highlights'> {
+  const indentLength = snippet.text.length - snippet.text.trimStart().length;
+  const trimmedText = snippet.text.trim();
+  const isTable = /[^\t\n]\t/.test(trimmedText);
+
+  let text = snippet.isStartClipped ? '…' : '';
+  const highlights: TextRange[] = [];
+  for (const segment of splitByHighlights(
+    trimmedText,
+    shiftRanges(snippet.highlights, -indentLength),
+  )) {
+    const start = text.length;
+    text += collapseWhitespace(segment.text, isTable);
+    if (segment.highlightIndex !== null) {
+      highlights.push({ start, end: text.length });
+    }
+  }
+  return { text: snippet.isEndClipped ? `${text}…` : text, highlights };
+}
