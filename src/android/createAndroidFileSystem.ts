@@ -1,0 +1,60 @@
+import type { FileAccessModule } from '../../modules/file-access/FileAccessModule';
+import { FileOperationError, type FileOperation, type FileSystem } from '../ports/FileSystem';
+import { decodeEntry, decodeListing } from './decodeListing';
+import { getFileErrorCode } from './nativeErrors';
+
+export function createAndroidFileSystem(
+  fileAccess: FileAccessModule,
+  readFileRange: FileSystem['readBytes'],
+): FileSystem {
+  function getEntry(path: string) {
+    return translateError('read', path, fileAccess.getEntry(path).then(decodeEntry));
+  }
+
+  return {
+    listVolumes: () => translateError('list', '/', fileAccess.listVolumes()),
+
+    async listDirectories(directoryPaths) {
+      try {
+        return (await fileAccess.listDirectories(directoryPaths)).map(decodeListing);
+      } catch (error) {
+        return directoryPaths.map(() => ({ kind: 'failed', errorCode: getFileErrorCode(error) }));
+      }
+    },
+
+    countDirectoryEntries: (directoryPaths) =>
+      fileAccess.countDirectoryEntries(directoryPaths).catch(() => directoryPaths.map(() => null)),
+
+    getEntry,
+
+    async readBytes(path, offset, maxLength) {
+      try {
+        return await readFileRange(path, offset, maxLength);
+      } catch (error) {
+        // expo-file-system throws one error for a missing file and for missing access.
+        // `getEntry` rejects with the actual cause, if it is either of them.
+        await getEntry(path);
+        throw new FileOperationError('read', 'other', path, error);
+      }
+    },
+
+    copyFile: (sourcePath, targetPath) =>
+      translateError('copy', sourcePath, fileAccess.copyFile(sourcePath, targetPath)),
+    renameFile: (sourcePath, targetPath) =>
+      translateError('rename', sourcePath, fileAccess.renameFile(sourcePath, targetPath)),
+    deleteFile: (path) => translateError('delete', path, fileAccess.deleteFile(path)),
+    createDirectory: (path) => translateError('create', path, fileAccess.createDirectory(path)),
+  };
+}
+
+async function translateError<Result>(
+  operation: FileOperation,
+  path: string,
+  nativeResult: Promise<Result>,
+): Promise<Result> {
+  try {
+    return await nativeResult;
+  } catch (error) {
+    throw new FileOperationError(operation, getFileErrorCode(error), path, error);
+  }
+}
