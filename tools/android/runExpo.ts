@@ -1,0 +1,15 @@
+import { runCommand } from './runCommand';
+
+const OFFLINE_ENVIRONMENT = { CI: '1', EXPO_NO_TELEMETRY: '1', EXPO_OFFLINE: '1' };
+
+/** Runs a command that the `expo` package installs, without network access. */
+export function runExpo(
+  command: 'expo' | 'expo-modules-autolinking',
+  args: readonly string[],
+  projectDirectory: string,
+): string {
+  return runCommand('npx', ['--no', '--', command, ...args], {
+    workingDirectory: projectDirectory,
+    environment: OFFLINE_ENVIRONMENT,
+  });
+}
