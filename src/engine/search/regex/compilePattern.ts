@@ -1,0 +1,51 @@
+import { RE2JS } from 're2js';
+
+import type { SearchQuery } from '../../query/SearchQuery';
+import { analyzePattern } from './analyzePattern';
+import { buildTermGlobs } from './buildTermGlobs';
+import { buildTextGlobs } from './buildTextGlobs';
+import { formatRegExpClass } from './CharacterSet';
+import { compileMatcher, type Matcher } from './compileMatcher';
+import { expandShorthands } from './expandShorthands';
+import { parsePattern } from './parsePattern';
+import { validatePattern } from './validatePattern';
+
+/**
+ * A compiled Regex or Grep query. The built-in `RegExp` members only locate the text that is worth
+ * matching. They hold no repetition that can backtrack, so their cost is linear.
+ */
+export interface Pattern {
+  readonly isGrep: boolean;
+  /** A text that holds a hit matches one of these. */
+  readonly textGlobs: readonly string[];
+  /** A text that holds a hit has a term that matches one of these; `null` if none is required. */
+  readonly termGlobs: readonly string[] | null;
+  /** Global. Matches an occurrence of any factor. */
+  readonly factorRegExp: RegExp;
+  /** Sticky. Captures the alphabet's run before an offset, and matches its run after it. */
+  readonly segmentRegExp: RegExp;
+  readonly matcher: Matcher;
+  /** Matches the pattern and one more character. */
+  readonly lookaheadMatcher: Matcher;
+}
+
+/** Throws `QueryError` if `query.text` is not a valid pattern. */
+export function compilePattern(query: Omit<SearchQuery, 'maxTokenGap'>): Pattern {
+  validatePattern(query.text);
+  const isGrep = query.syntax === 'grep';
+  const source = expandShorthands(query.text);
+  const flags = RE2JS.MULTILINE | (query.caseSensitive ? 0 : RE2JS.CASE_INSENSITIVE);
+  const { factors, alphabet } = analyzePattern(parsePattern(source, flags), isGrep);
+  const factorSources = factors.map((factor) => factor.map(formatRegExpClass).join(''));
+  const alphabetClass = formatRegExpClass(alphabet);
+
+  return {
+    isGrep,
+    textGlobs: buildTextGlobs(factors),
+    termGlobs: buildTermGlobs(factors),
+    factorRegExp: new RegExp(factorSources.join('|'), 'gu'),
+    segmentRegExp: new RegExp(`(?<=(${alphabetClass}*))${alphabetClass}*`, 'yu'),
+    matcher: compileMatcher(source, flags),
+    lookaheadMatcher: compileMatcher(`(?:${source})(?s:.)`, flags),
+  };
+}

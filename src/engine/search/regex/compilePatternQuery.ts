@@ -1,0 +1,38 @@
+import type { Database } from '../../../ports/Database';
+import type { SearchQuery } from '../../query/SearchQuery';
+import type { CompiledQuery } from '../CompiledQuery';
+import { collectPatternMatches } from './collectPatternMatches';
+import { compilePattern } from './compilePattern';
+import { createDeadline } from './createDeadline';
+import { readFirstHits, readHits } from './readPatternHits';
+import type { Scan } from './scanChunks';
+import { findNameHits } from './scanText';
+
+const DEFAULT_TIMEOUT_MS = 5000;
+
+/**
+ * Compiles a Regex or Grep query, or throws `QueryError`. Each call on the result stops after
+ * `timeoutMs` with what it has found.
+ */
+export function compilePatternQuery(
+  database: Database,
+  query: SearchQuery,
+  timeoutMs = DEFAULT_TIMEOUT_MS,
+): CompiledQuery {
+  const pattern = compilePattern(query);
+
+  function startScan(signal: AbortSignal | undefined): Scan {
+    return { database, pattern, deadline: createDeadline(timeoutMs, signal) };
+  }
+
+  return {
+    async collectMatches(writer, signal) {
+      const scan = startScan(signal);
+      await collectPatternMatches(scan, writer);
+      return { isPartial: scan.deadline.hasExpired };
+    },
+    findNameHits: (name) => findNameHits(pattern, name),
+    readFirstHits: (locations, signal) => readFirstHits(startScan(signal), locations),
+    readHits: (contentId, signal) => readHits(startScan(signal), contentId),
+  };
+}

@@ -1,0 +1,109 @@
+import { RE2JS, RE2JSSyntaxException } from 're2js';
+
+import { QueryError, type RegexErrorReason } from '../../query/QueryError';
+import { MAX_NESTING_DEPTH, MAX_QUERY_LENGTH } from '../../query/SearchQuery';
+import { tokenizePattern, type PatternToken } from './tokenizePattern';
+
+/**
+ * One re2js call cannot be interrupted, and its cost is at most the program size times the input
+ * length. This size admits one counted repetition of the maximum count, such as `.{0,1000}`.
+ */
+const MAX_PROGRAM_SIZE = 2500;
+
+const UNSUPPORTED_CONSTRUCTS: readonly { regexReason: RegexErrorReason; prefix: RegExp }[] = [
+  { regexReason: 'lookaround', prefix: /^\(\?<?[=!]/ },
+  // With a second octal digit, RE2 reads the escape as a character code.
+  { regexReason: 'backreference', prefix: /^(?:\\[1-7](?![0-7])|\\[89gk]|\(\?P=)/ },
+];
+
+/** re2js has no error codes. These are the fixed descriptions that it shares with RE2. */
+const REASONS_BY_DESCRIPTION: Readonly<Record<string, RegexErrorReason>> = {
+  'missing closing ]': 'missing-closing-bracket',
+  'missing closing )': 'missing-closing-parenthesis',
+  'unexpected )': 'missing-opening-parenthesis',
+  'invalid character class range': 'invalid-range',
+  'invalid escape sequence': 'invalid-escape',
+  'trailing backslash at end of expression': 'invalid-escape',
+  'invalid nested repetition operator': 'invalid-repetition',
+  'invalid repeat count': 'invalid-repetition',
+  'missing argument to repetition operator': 'invalid-repetition',
+  'expression nests too deeply': 'too-complex',
+  'expression too large': 'too-complex',
+};
+
+/** Throws `QueryError` unless `source` is an RE2 pattern within the limits. */
+export function validatePattern(source: string): void {
+  if (source.length > MAX_QUERY_LENGTH) {
+    throw new QueryError('query-too-long', { offset: MAX_QUERY_LENGTH });
+  }
+  const tokens = tokenizePattern(source);
+  rejectUnsupportedConstructs(source, tokens);
+  const unmatchedParenthesis = matchParentheses(tokens);
+
+  let programSize: number;
+  try {
+    programSize = RE2JS.compile(source).programSize();
+  } catch (error) {
+    if (!(error instanceof RE2JSSyntaxException)) {
+      throw error;
+    }
+    const regexReason = REASONS_BY_DESCRIPTION[error.getDescription()] ?? 'other';
+    // For a parenthesis, re2js reports the whole pattern. For a trailing backslash, nothing.
+    const { text: fragment, offset } =
+      regexReason.endsWith('-parenthesis') && unmatchedParenthesis
+        ? unmatchedParenthesis
+        : locateFragment(source, tokens, error.getPattern() ?? '\\');
+    throw new QueryError('invalid-regex', { regexReason, offset, fragment });
+  }
+  if (programSize > MAX_PROGRAM_SIZE) {
+    throw new QueryError('invalid-regex', { regexReason: 'too-complex' });
+  }
+}
+
+function rejectUnsupportedConstructs(source: string, tokens: readonly PatternToken[]): void {
+  for (const { offset } of tokens) {
+    for (const { regexReason, prefix } of UNSUPPORTED_CONSTRUCTS) {
+      const fragment = prefix.exec(source.slice(offset))?.[0];
+      if (fragment !== undefined) {
+        throw new QueryError('invalid-regex', { regexReason, offset, fragment });
+      }
+    }
+  }
+}
+
+/** Returns a parenthesis that has no counterpart, and throws if groups nest too deeply. */
+function matchParentheses(tokens: readonly PatternToken[]): PatternToken | undefined {
+  const openGroups: PatternToken[] = [];
+  for (const token of tokens) {
+    if (token.text === ')' && openGroups.pop() === undefined) {
+      return token;
+    }
+    if (token.text.startsWith('(') && !token.text.endsWith(')')) {
+      openGroups.push(token);
+    }
+    if (openGroups.length > MAX_NESTING_DEPTH) {
+      throw new QueryError('nesting-too-deep', { offset: token.offset });
+    }
+  }
+  return openGroups.pop();
+}
+
+/** re2js names the invalid text without its offset, and the same text can be valid elsewhere. */
+function locateFragment(source: string, tokens: readonly PatternToken[], text: string) {
+  const invalidToken = tokens.find(
+    (token) =>
+      token.text.length <= text.length &&
+      source.startsWith(text, token.offset) &&
+      findInvalidFragment(source.slice(0, token.offset + text.length)) === text,
+  );
+  return { text, offset: invalidToken?.offset ?? source.lastIndexOf(text) };
+}
+
+function findInvalidFragment(source: string): string | null {
+  try {
+    RE2JS.compile(source);
+    return null;
+  } catch (error) {
+    return error instanceof RE2JSSyntaxException ? error.getPattern() : null;
+  }
+}
