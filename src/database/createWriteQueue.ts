@@ -7,6 +7,7 @@
  */
 
 import type { Database } from '../ports/Database';
+import { createTaskQueue } from './createTaskQueue';
 
 type WriteTask<Result> = (database: Database) => Promise<Result>;
 
@@ -19,13 +20,10 @@ export interface WriteQueue {
 }
 
 export function createWriteQueue(database: Database): WriteQueue {
-  let lastTask: Promise<unknown> = Promise.resolve();
+  const runTask = createTaskQueue();
 
   function runExclusive<Result>(task: WriteTask<Result>): Promise<Result> {
-    const result = lastTask.then(() => task(database));
-    // The caller receives the rejection through `result`; the next task runs regardless.
-    lastTask = result.catch(() => undefined);
-    return result;
+    return runTask(() => task(database));
   }
 
   return {

@@ -1,5 +1,7 @@
 /** Keeps long work from blocking the JavaScript thread, and makes it cancellable. */
 
+import { unstable_LowPriority, unstable_scheduleCallback } from 'scheduler';
+
 /** Half a frame at 60 Hz, which leaves room for the step that crosses the limit. */
 const TIME_SLICE_MS = 8;
 
@@ -26,8 +28,25 @@ export function throwIfAborted(signal: AbortSignal | undefined): void {
  */
 export async function yieldIfDue(signal?: AbortSignal): Promise<void> {
   if (performance.now() - timeSliceStartMs >= TIME_SLICE_MS) {
-    await new Promise((resolve) => setTimeout(resolve, 0));
+    await yieldToEventLoop();
     timeSliceStartMs = performance.now();
   }
   throwIfAborted(signal);
+}
+
+/**
+ * On Android `setTimeout(0)` waits for the next frame, and stops in the background. A task of
+ * React's scheduler runs as soon as input and rendering are served.
+ */
+function yieldToEventLoop(): Promise<void> {
+  return new Promise((resolve) => {
+    unstable_scheduleCallback(unstable_LowPriority, () => resolve());
+  });
+}
+
+/** Returns consecutive slices of `items`, so that a loop can yield between them. */
+export function splitIntoBatches<Item>(items: readonly Item[], batchSize: number): Item[][] {
+  return Array.from({ length: Math.ceil(items.length / batchSize) }, (_, batchIndex) =>
+    items.slice(batchIndex * batchSize, (batchIndex + 1) * batchSize),
+  );
 }

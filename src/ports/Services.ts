@@ -19,6 +19,7 @@ export interface EngineServices {
   readonly databaseProvider: DatabaseProvider;
   readonly fileSystem: FileSystem;
   readonly pdfReader: PdfReader;
+  readonly storagePermission: StoragePermission;
   readonly zipReader: ZipReader;
 }
 
@@ -32,6 +33,5 @@ export interface Services extends EngineServices {
   readonly datePicker: DatePicker;
   readonly networkMonitor: NetworkMonitor;
   readonly shareClient: ShareClient;
-  readonly storagePermission: StoragePermission;
   readonly wakeLock: WakeLock;
 }

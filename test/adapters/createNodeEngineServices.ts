@@ -23,6 +23,11 @@ export function createNodeEngineServices(options: NodeEngineOptions): EngineServ
     databaseProvider: createNodeDatabaseProvider(options),
     fileSystem: createNodeFileSystem(options.volumePaths),
     pdfReader: pdfWorker.port as PdfReader,
+    // Node has no counterpart of the all-files permission.
+    storagePermission: {
+      isGranted: () => Promise.resolve(true),
+      openSettings: () => Promise.resolve(),
+    },
     zipReader: createNodeZipReader(),
   };
 }

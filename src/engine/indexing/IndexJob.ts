@@ -18,9 +18,15 @@ export interface IndexJob {
   readonly indexedCount: number;
   /** Queued files that this job has skipped. */
   readonly skippedCount: number;
+  /** Files that this job has opened. One that is too large is skipped unopened. */
+  readonly extractedCount: number;
   /** The directory being listed or the file being read. */
   readonly currentPath: string | null;
   /** Omits the time spent paused. */
   readonly elapsedMs: number;
   readonly errorCode: IndexJobErrorCode | null;
+}
+
+export function isJobRunning({ state }: Pick<IndexJob, 'state'>): boolean {
+  return state === 'scanning' || state === 'extracting';
 }

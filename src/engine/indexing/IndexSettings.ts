@@ -1,4 +1,4 @@
-import type { ReadableFileType } from '../fileTypes';
+import { READABLE_FILE_TYPES, type ReadableFileType } from '../fileTypes';
 
 export const DEFAULT_MAX_FILE_SIZE_MB = 50;
 
@@ -11,4 +11,13 @@ export interface IndexSettings {
   /** Decides whose content is read. Every file under the roots is found by name. */
   readonly enabledFileTypes: readonly ReadableFileType[];
   readonly maxFileSizeMb: number;
+}
+
+export function createDefaultIndexSettings(rootPaths: readonly string[]): IndexSettings {
+  return {
+    rootPaths,
+    excludedPaths: [],
+    enabledFileTypes: READABLE_FILE_TYPES,
+    maxFileSizeMb: DEFAULT_MAX_FILE_SIZE_MB,
+  };
 }

@@ -28,7 +28,7 @@ export type OpenedDocument =
     }
   | { readonly kind: 'no-text'; readonly file: FileMetadata; readonly skipReason: SkipReason }
   | { readonly kind: 'missing' }
-  /** The file cannot be reached, and the index has no entry for it. */
+  /** The file cannot be reached, and the index has neither its text nor a skip reason. */
   | { readonly kind: 'unreachable' };
 
 /** The only writer of the index. */
@@ -36,10 +36,13 @@ export interface Indexer {
   /** Progress is published a few times a second, and a change of state at once. */
   readonly jobStore: ReadonlyStore<IndexJob>;
 
-  /** Sets what later calls index, and removes the entries that are now out of scope. */
+  /**
+   * Sets what later calls index, and removes the entries that are now out of scope and the text of
+   * disabled types. An unfinished job scans again.
+   */
   applySettings(settings: IndexSettings): Promise<void>;
 
-  /** Does nothing while a job is scanning, extracting or paused. */
+  /** Needs an earlier `applySettings`. Does nothing while a job is running or paused. */
   startJob(kind: IndexJobKind): void;
   pauseJob(): void;
   resumeJob(): void;

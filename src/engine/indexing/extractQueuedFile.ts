@@ -1,0 +1,46 @@
+import { deferFiles } from '../storage/extractionQueue';
+import { deleteFiles } from '../storage/fileRows';
+import type { IndexedFile } from '../storage/IndexReader';
+import type { ExtractionPlan } from './changeDetection';
+import type { BatchWriter } from './createBatchWriter';
+import { extractContent } from './extractContent';
+import { probeFile } from './fileAvailability';
+import type { FileAvailability } from './Indexer';
+import type { IndexingContext } from './IndexingContext';
+
+interface QueuedFileTask {
+  readonly file: IndexedFile;
+  readonly plan: ExtractionPlan;
+  readonly writer: BatchWriter;
+  readonly signal?: AbortSignal;
+}
+
+/**
+ * Adds the outcome of `file` to `writer`. A failure counts against the file only while the file is
+ * available: a missing one loses its entry, and an unreachable one keeps it and is deferred.
+ */
+export async function extractQueuedFile(
+  { services, getWriteQueue }: IndexingContext,
+  { file, plan, writer, signal }: QueuedFileTask,
+): Promise<FileAvailability> {
+  if (plan.skipReason !== null) {
+    await writer.addOutcome({ file, ...plan, contentId: null });
+    return 'available';
+  }
+
+  const result = await extractContent(file, services, writer, signal);
+  const availability =
+    result.skipReason === null ? 'available' : (await probeFile(services, file.path)).availability;
+  switch (availability) {
+    case 'available':
+      await writer.addOutcome({ file, ...plan, ...result });
+      break;
+    case 'missing':
+      await getWriteQueue().runExclusive((database) => deleteFiles(database, [file.path]));
+      break;
+    case 'unreachable':
+      await getWriteQueue().runExclusive((database) => deferFiles(database, [file.fileId]));
+      break;
+  }
+  return availability;
+}
