@@ -1,0 +1,100 @@
+/**
+ * Reads the index's vocabulary for suggestions. `terms` counts chunks and includes replaced text, so
+ * it only proposes terms. `countTermFiles` decides.
+ */
+
+import type { Database } from '../../../ports/Database';
+import { CHUNK_SEQUENCE_BITS } from '../indexSchema';
+import { selectRows, sql, type SqlFragment } from './sql';
+
+const MAX_CHARACTER = '\u{10ffff}';
+
+export interface TermFileCount {
+  readonly term: string;
+  readonly fileCount: number;
+}
+
+export interface SimilarTermFilter {
+  /** Each of these terms qualifies. */
+  readonly exactTerms: readonly string[];
+  /** So does each term with this prefix whose length and letters are near those of `word`. */
+  readonly prefix: string;
+  readonly word: string;
+  readonly maxDistance: number;
+}
+
+/** Lists the terms that start with `prefix`, those in the most chunks first. */
+export function listTermsByPrefix(
+  database: Database,
+  prefix: string,
+  maxCount: number,
+): Promise<string[]> {
+  return selectTerms(
+    database,
+    sql`SELECT term FROM terms WHERE ${matchPrefix(prefix)} ORDER BY doc DESC, term LIMIT ${maxCount}`,
+  );
+}
+
+/** Lists the terms that pass `filter`, those in the most chunks first. */
+export function listSimilarTerms(
+  database: Database,
+  { exactTerms, prefix, word, maxDistance }: SimilarTermFilter,
+  maxCount: number,
+): Promise<string[]> {
+  const letters = JSON.stringify([...new Set(word)]);
+  // One edit changes the length by at most one, and removes at most one distinct letter.
+  return selectTerms(
+    database,
+    sql`SELECT term, doc FROM json_each(${JSON.stringify(exactTerms)}) CROSS JOIN terms ON term = value
+      UNION
+      SELECT term, doc FROM terms
+      WHERE ${matchPrefix(prefix)} AND abs(length(term) - length(${word})) <= ${maxDistance}
+      AND (SELECT count(*) FROM json_each(${letters}) WHERE NOT instr(term, value)) <= ${maxDistance}
+      ORDER BY doc DESC, term LIMIT ${maxCount}`,
+  );
+}
+
+/** Counts the files whose text holds each term. Most files come first, and no count is 0. */
+export function countTermFiles(
+  database: Database,
+  terms: readonly string[],
+): Promise<TermFileCount[]> {
+  return selectRows(
+    database,
+    sql`WITH counts AS MATERIALIZED (
+        SELECT value AS term, (
+          SELECT count(*) FROM files WHERE content_id IN (
+            SELECT rowid >> ${CHUNK_SEQUENCE_BITS} FROM chunk_index ('"' || value || '"')
+          )
+        ) AS fileCount
+        FROM json_each(${JSON.stringify(terms)})
+      )
+      SELECT term, fileCount FROM counts WHERE fileCount > 0 ORDER BY fileCount DESC, term`,
+  );
+}
+
+/** Reads the text of the first live chunks that hold each term. */
+export function readSampleChunks(
+  database: Database,
+  terms: readonly string[],
+  maxCountPerTerm: number,
+): Promise<{ term: string; text: string }[]> {
+  return selectRows(
+    database,
+    sql`SELECT value AS term, text FROM json_each(${JSON.stringify(terms)})
+      CROSS JOIN chunks ON chunks.id IN (
+        SELECT chunk_index.rowid FROM chunk_index ('body: "' || value || '"')
+        CROSS JOIN files ON content_id = chunk_index.rowid >> ${CHUNK_SEQUENCE_BITS}
+        LIMIT ${maxCountPerTerm}
+      )`,
+  );
+}
+
+function matchPrefix(prefix: string): SqlFragment {
+  return sql`term >= ${prefix} AND term < ${prefix + MAX_CHARACTER}`;
+}
+
+async function selectTerms(database: Database, statement: SqlFragment): Promise<string[]> {
+  const rows = await selectRows<{ term: string }>(database, statement);
+  return rows.map(({ term }) => term);
+}
