@@ -22,11 +22,15 @@ export interface IndexManager {
   /** Saves and applies `changes`, then updates the index unless the user has stopped indexing. */
   updateSettings(changes: Partial<IndexSettings>): Promise<void>;
 
-  /** Resolves when the job has started. Does nothing without storage access. */
+  /**
+   * Resolves when the job has started. An update continues an unfinished job, and a rebuild
+   * replaces it. Does nothing without storage access.
+   */
   startJob(kind: IndexJobKind): Promise<void>;
 
   /** After a pause or a cancellation only the user restarts indexing, also in a later launch. */
   pauseJob(): Promise<void>;
+  /** Also continues a job that was paused in an earlier launch. */
   resumeJob(): Promise<void>;
   cancelJob(): Promise<void>;
 

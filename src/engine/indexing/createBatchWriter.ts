@@ -71,7 +71,8 @@ export function createBatchWriter(
 
   async function insertBatch(database: Database, batch: Batch): Promise<void> {
     const chunkRows = batch.chunkRows.sort((left, right) => left.chunkId - right.chunkId);
-    await registerContents(database, [...batch.contentIds]);
+    // `refreshTermBlocks` relies on every content in progress being listed before a later one.
+    await registerContents(database, [...batch.contentIds, ...contentStore.listRetainedIds()]);
     await insertChunks(database, chunkRows);
     await insertPostings(database, isSearchable ? chunkRows : []);
     await insertOutlines(database, batch.outlines);

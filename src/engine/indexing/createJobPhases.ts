@@ -4,7 +4,6 @@ import { countDueFiles, enqueueExtractedFiles, resetDeferrals } from '../storage
 import { saveUpdateTime } from '../storage/indexState';
 import { createScan } from './createScan';
 import { drainExtractionQueue } from './drainExtractionQueue';
-import { requireAccess } from './fileAvailability';
 import type { IndexingContext } from './IndexingContext';
 import type { IndexJobKind } from './IndexJob';
 import type { JobProgress } from './JobProgress';
@@ -52,7 +51,6 @@ export function createJobPhases(context: IndexingContext, kind: IndexJobKind): J
   }
 
   async function runExtraction(signal: AbortSignal): Promise<void> {
-    await requireAccess(services);
     await contentStore.deleteUnusedContents();
     await drainExtractionQueue(context, progress, signal);
     progress.currentPath = null;

@@ -76,6 +76,7 @@ export async function drainExtractionQueue(
   async function* generateFiles({ pool, filesPerClaim }: PoolOptions): AsyncGenerator<ClaimedFile> {
     let files: ClaimedFile[];
     do {
+      await requireAccess(context.services);
       files = await writeQueue.runTransaction((database) =>
         claimFiles(database, pool, filesPerClaim),
       );

@@ -10,6 +10,7 @@ import type { WriteQueue } from '../../database/createWriteQueue';
 import { queryNumber } from '../../database/queryNumber';
 import type { Database } from '../../ports/Database';
 import { yieldIfDue } from '../scheduling';
+import { refreshTermBlocks } from './search/termBlocks';
 
 const MIN_DELETED_FRACTION = 0.02;
 
@@ -28,6 +29,7 @@ export async function compactIndex(writeQueue: WriteQueue, signal?: AbortSignal)
     if (await writeQueue.runExclusive(isMergeDue)) {
       await mergeAllSegments(writeQueue, signal);
     }
+    await writeQueue.runTransaction(refreshTermBlocks);
   } finally {
     await writeQueue.runExclusive((database) =>
       database.executeScript('PRAGMA incremental_vacuum; PRAGMA wal_checkpoint(TRUNCATE)'),
@@ -52,9 +54,10 @@ async function mergeAllSegments(writeQueue: WriteQueue, signal?: AbortSignal): P
     pageCount = PAGES_PER_MERGE_STEP;
     await yieldIfDue(signal);
   }
-  await writeQueue.runExclusive((database) =>
+  await writeQueue.runTransaction((database) =>
     database.executeScript(
-      'UPDATE index_state SET unmerged_deletion_count = 0, is_merge_required = 0',
+      `DELETE FROM term_blocks;
+       UPDATE index_state SET unmerged_deletion_count = 0, is_merge_required = 0`,
     ),
   );
 }

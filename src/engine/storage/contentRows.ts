@@ -24,11 +24,12 @@ export function readLastContentId(database: Database): Promise<number> {
   );
 }
 
-/** Must share a transaction with every insertion of these contents' rows. */
+/** Lists as unlinked those of `contentIds` that are incomplete. Precedes any insertion of rows. */
 export function registerContents(database: Database, contentIds: readonly number[]): Promise<void> {
   return runWithList(
     database,
-    `INSERT OR IGNORE INTO unlinked_contents SELECT value FROM json_each(?)`,
+    `INSERT OR IGNORE INTO unlinked_contents
+     SELECT value FROM json_each(?) WHERE value NOT IN (SELECT id FROM contents)`,
     contentIds,
   );
 }

@@ -14,6 +14,7 @@ export interface ContentStore {
   createContentId(): number;
   retainContent(contentId: number): void;
   releaseContent(contentId: number): void;
+  listRetainedIds(): number[];
   deleteUnusedContents(): Promise<void>;
 }
 
@@ -33,7 +34,12 @@ export function createContentStore(
     }
   }
 
+  function listRetainedIds(): number[] {
+    return [...referenceCounts.keys()];
+  }
+
   return {
+    listRetainedIds,
     createContentId() {
       addReferences(nextContentId, 1);
       return nextContentId++;
@@ -45,7 +51,7 @@ export function createContentStore(
       let deletedCount: number;
       do {
         deletedCount = await getWriteQueue().runTransaction(async (database) => {
-          const retainedIds = [...referenceCounts.keys()];
+          const retainedIds = listRetainedIds();
           const ids = await listUnlinkedContents(database, retainedIds, CONTENTS_PER_TRANSACTION);
           await deleteContents(database, ids);
           return ids.length;

@@ -109,6 +109,7 @@ export const INDEX_MIGRATIONS: readonly string[] = [
     folded_characters TEXT,
     text TEXT NOT NULL
   );
+  CREATE INDEX chunks_ending_mid_line ON chunks (id) WHERE substr(CAST(text AS BLOB), -1) <> x'0a';
 
   CREATE VIRTUAL TABLE chunk_index USING fts5 (
     body, boundary, content='', contentless_delete=1, tokenize='ascii'
@@ -117,5 +118,6 @@ export const INDEX_MIGRATIONS: readonly string[] = [
 
   CREATE VIRTUAL TABLE term_instances USING fts5vocab (chunk_index, instance);
   CREATE VIRTUAL TABLE terms USING fts5vocab (chunk_index, row);
+  CREATE TABLE term_blocks (last_content_id INTEGER NOT NULL, terms TEXT NOT NULL);
   `,
 ];
