@@ -3,7 +3,7 @@ import { useCallback } from 'react';
 import { useRootNavigation, type RootParamList } from './routes';
 
 /** Resolves to `null` if the user backs out. */
-type PickDirectory = (request: RootParamList['DirectoryPicker']) => Promise<string | null>;
+export type PickDirectory = (request: RootParamList['DirectoryPicker']) => Promise<string | null>;
 
 /** Route parameters must be serializable, so the one open picker's callback is kept here. */
 let resolvePendingRequest: ((directoryPath: string | null) => void) | null = null;

@@ -5,8 +5,6 @@ import { useRuntime } from './RuntimeContext';
 import { useShowSnackbar } from './SnackbarContext';
 import { useRunAction } from './useRunAction';
 
-export const MISSING_FILE_MESSAGE = 'File no longer exists';
-
 /**
  * Returns a stable function that opens the Viewer, unless the file has been deleted. An unreachable
  * file still opens, because the index can hold its text.
@@ -21,7 +19,7 @@ export function useOpenViewer(): (params: RootParamList['Viewer']) => void {
     (params) =>
       runAction(async () => {
         if ((await indexer.checkFile(params.path)) === 'missing') {
-          showSnackbar({ message: MISSING_FILE_MESSAGE });
+          showSnackbar({ message: 'File no longer exists' });
         } else {
           navigation.navigate('Viewer', params);
         }

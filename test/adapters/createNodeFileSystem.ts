@@ -43,9 +43,9 @@ export function createNodeFileSystem(volumePaths: readonly string[]): FileSystem
       runOperation('read', path, () => readRange(path, offset, maxLength)),
     copyFile: (sourcePath, targetPath) =>
       runOperation('copy', sourcePath, () => copyDurably(sourcePath, targetPath)),
-    renameFile: (sourcePath, targetPath) =>
+    renameFile: (sourcePath, targetPath, { overwrite }) =>
       findVolumePath(sourcePath) === findVolumePath(targetPath)
-        ? runOperation('rename', sourcePath, () => fs.renameSync(sourcePath, targetPath))
+        ? runOperation('rename', sourcePath, () => renameEntry(sourcePath, targetPath, overwrite))
         : Promise.reject(new FileOperationError('rename', 'cross-volume', sourcePath)),
     deleteFile: (path) => runOperation('delete', path, () => fs.unlinkSync(path)),
     createDirectory: (path) => runOperation('create', path, () => fs.mkdirSync(path)),
@@ -123,6 +123,13 @@ function copyDurably(sourcePath: string, targetPath: string): void {
   } finally {
     fs.closeSync(descriptor);
   }
+}
+
+function renameEntry(sourcePath: string, targetPath: string, overwrite: boolean): void {
+  if (!overwrite && fs.lstatSync(targetPath, { throwIfNoEntry: false })) {
+    throw Object.assign(new Error(`Target exists: targetPath=${targetPath}`), { code: 'EEXIST' });
+  }
+  fs.renameSync(sourcePath, targetPath);
 }
 
 function runOperation<Result>(

@@ -1,0 +1,30 @@
+import { useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SkeletonRow, spacing } from '../../../ui';
+
+/** Most listings arrive sooner, and then no placeholder flashes. */
+const DELAY_MS = 200;
+const ROW_COUNT = 8;
+
+export function ListingSkeleton() {
+  const [isVisible, setIsVisible] = useState(false);
+
+  useEffect(() => {
+    const timeout = setTimeout(() => setIsVisible(true), DELAY_MS);
+    return () => clearTimeout(timeout);
+  }, []);
+
+  return (
+    <View accessible aria-label="Loading" aria-busy style={styles.rows}>
+      {isVisible &&
+        Array.from({ length: ROW_COUNT }, (_, rowIndex) => (
+          <SkeletonRow key={rowIndex} hasSnippet={false} />
+        ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  rows: { paddingTop: spacing.sm },
+});

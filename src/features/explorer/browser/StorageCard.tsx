@@ -1,0 +1,65 @@
+import { View } from 'react-native';
+
+import type { StorageVolume } from '../../../ports/FileSystem';
+import {
+  AppText,
+  createThemedStyles,
+  Icon,
+  iconSizes,
+  ProgressBar,
+  radii,
+  RipplePressable,
+  spacing,
+  VOLUME_ICONS,
+} from '../../../ui';
+import { formatSize, formatVolumeName } from '../../../ui/format';
+
+interface StorageCardProps {
+  readonly volume: StorageVolume;
+  readonly isSelected: boolean;
+  readonly onPress: () => void;
+}
+
+export function StorageCard({ volume, isSelected, onPress }: StorageCardProps) {
+  const styles = useStyles();
+  const { totalBytes, freeBytes } = volume;
+  const usedBytes = totalBytes - freeBytes;
+  return (
+    <RipplePressable
+      role="radio"
+      aria-checked={isSelected}
+      onPress={onPress}
+      style={[styles.card, isSelected && styles.selectedCard]}
+    >
+      <View style={styles.header}>
+        <Icon icon={VOLUME_ICONS[volume.kind]} size={iconSizes.medium} color="primary" />
+        <AppText variant="titleSmall" style={styles.name}>
+          {formatVolumeName(volume)}
+        </AppText>
+      </View>
+      <AppText variant="bodySmall" color="onSurfaceVariant" style={styles.usage}>
+        {`${formatSize(usedBytes)} of ${formatSize(totalBytes)} used`}
+      </AppText>
+      <View aria-hidden>
+        <ProgressBar label="Used" percent={(100 * usedBytes) / Math.max(totalBytes, 1)} />
+      </View>
+    </RipplePressable>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  card: {
+    flexGrow: 1,
+    flexBasis: '40%',
+    paddingHorizontal: 14,
+    paddingVertical: 13,
+    borderWidth: 2,
+    borderRadius: radii.card,
+    borderColor: colors.surfaceBright,
+    backgroundColor: colors.surfaceBright,
+  },
+  selectedCard: { borderColor: colors.primary },
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  name: { flex: 1 },
+  usage: { flexGrow: 1, marginTop: spacing.inline, marginBottom: 10 },
+}));
