@@ -64,6 +64,23 @@ export function skipClass(text: string, offset: number, characterClass: Characte
   return end;
 }
 
+/** Returns the start of the run of `characterClass` that ends at `offset`. */
+export function skipClassBackward(
+  text: string,
+  offset: number,
+  characterClass: CharacterClass,
+): number {
+  let start = offset;
+  while (getClassBefore(text, start) === characterClass) {
+    start = getPreviousOffset(text, start);
+  }
+  return start;
+}
+
+export function containsHangul(text: string): boolean {
+  return HANGUL.test(text);
+}
+
 /**
  * Whether `offset` holds a line break that only wraps an unspaced run. Korean puts spaces between
  * words, so a line break separates them too.
@@ -73,6 +90,6 @@ export function isWrappingLineBreak(text: string, offset: number): boolean {
     text[offset] === '\n' &&
     getClassBefore(text, offset) === 'unspaced' &&
     getClassAt(text, offset + 1) === 'unspaced' &&
-    !HANGUL.test(text.slice(offset - 1, offset + 2))
+    !containsHangul(text.slice(offset - 1, offset + 2))
   );
 }

@@ -14,7 +14,8 @@ const APOSTROPHE = /[‘’‚‛ʹʻʼʽ´′׳՚]/g;
 const DASH = /[\p{Pd}−⁃]/gu;
 /** These annotate a word. Their compatibility forms would become a part of it. */
 const SUPERSCRIPT_SYMBOL = /^[⁰¹²³⁴-⁹™℠]/;
-const WORD_PART = /^[\p{Alphabetic}\p{M}\p{Nd}₀-₉]/u;
+/** Circled letters spell a word, and a subscript is a part of one, as in `H₂O`. */
+const STANDALONE_SYMBOL = /^(?![\p{Alphabetic}₀-₉])[\p{S}\p{No}]/u;
 
 /** Other Cyrillic marks make a letter of their own, as in `й` and `ї`. */
 const ACCENTED_LETTER =
@@ -61,7 +62,7 @@ export function foldCluster(cluster: string): string {
   // `´` decomposes to a space and an accent, and `ŉ` to an apostrophe and a letter.
   const decomposedText = foldPunctuation(foldPunctuation(visibleText).normalize('NFKD'));
   const foldedText = removeAccents(decomposedText);
-  return WORD_PART.test(visibleText) ? foldedText : separateFromNeighbors(foldedText);
+  return STANDALONE_SYMBOL.test(visibleText) ? separateFromNeighbors(foldedText) : foldedText;
 }
 
 function foldPunctuation(text: string): string {

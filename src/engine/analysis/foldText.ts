@@ -7,7 +7,7 @@ import type { TextRange } from './TextChunk';
 /** A cluster that folding changed. `start` and `end` are offsets in the folded text. */
 interface Replacement extends TextRange {
   readonly originalStart: number;
-  readonly originalEnd: number;
+  readonly originalCluster: string;
 }
 
 export interface FoldedText {
@@ -29,6 +29,7 @@ const UNSTABLE_CODE_UNIT = new RegExp(
   'g',
 );
 const NON_ASCII_CODE_UNIT = /[\u0080-\uffff]/;
+const TRAILING_FORMAT_CHARACTERS = /\p{Cf}+$/u;
 
 const MAX_CACHE_SIZE = 50_000;
 
@@ -56,7 +57,7 @@ export function foldText(originalText: string): FoldedText {
         start: text.length - foldedCluster.length,
         end: text.length,
         originalStart: cluster.start,
-        originalEnd: cluster.end,
+        originalCluster,
       });
     }
     cluster = findUnstableCluster(originalText, cluster.end);
@@ -69,20 +70,32 @@ export function foldCase(foldedText: string): string {
   return foldedText.toLowerCase().replaceAll('ς', 'σ');
 }
 
-/** Maps a range of `foldedText.text` to the original text, widened to whole replaced clusters. */
-export function getOriginalRange(foldedText: FoldedText, range: TextRange): TextRange {
+/**
+ * Maps a range of `foldedText.text` to the original text, widened to whole replaced clusters.
+ * `baseOffset` is added to the result.
+ */
+export function getOriginalRange(
+  foldedText: FoldedText,
+  range: TextRange,
+  baseOffset = 0,
+): TextRange {
   return {
-    start: getOriginOfCodeUnit(foldedText, range.start).start,
-    end: getOriginOfCodeUnit(foldedText, range.end - 1).end,
+    start: baseOffset + getOriginOfCodeUnit(foldedText, range.start).start,
+    end: baseOffset + getOriginOfCodeUnit(foldedText, range.end - 1).end,
   };
 }
 
 function getOriginOfCodeUnit({ replacements }: FoldedText, offset: number): TextRange {
   const replacement = replacements[countRangesUpTo(replacements, offset) - 1];
-  if (replacement && offset < replacement.end) {
-    return { start: replacement.originalStart, end: replacement.originalEnd };
+  if (!replacement) {
+    return { start: offset, end: offset + 1 };
   }
-  const start = replacement ? offset - replacement.end + replacement.originalEnd : offset;
+  const { originalStart, originalCluster } = replacement;
+  if (offset < replacement.end) {
+    const visibleLength = originalCluster.replace(TRAILING_FORMAT_CHARACTERS, '').length;
+    return { start: originalStart, end: originalStart + visibleLength };
+  }
+  const start = originalStart + originalCluster.length + offset - replacement.end;
   return { start, end: start + 1 };
 }
 

@@ -41,3 +41,18 @@ export function joinConditions(
 export function selectRows<Row>(database: Database, statement: SqlFragment): Promise<Row[]> {
   return database.queryRows<Row>(statement.text, statement.parameters);
 }
+
+export async function runSql(database: Database, statement: SqlFragment): Promise<void> {
+  await database.runStatement(statement.text, statement.parameters);
+}
+
+/** Joins one or more selections with UNION ALL, as a tree: a flat list has a limit of 500. */
+export function uniteSelections(selections: readonly SqlFragment[]): SqlFragment {
+  if (selections.length <= 1) {
+    return selections[0] ?? embedSql('');
+  }
+  const middleIndex = selections.length >> 1;
+  return sql`
+    SELECT * FROM (${uniteSelections(selections.slice(0, middleIndex))})
+    UNION ALL SELECT * FROM (${uniteSelections(selections.slice(middleIndex))})`;
+}

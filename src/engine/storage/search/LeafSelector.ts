@@ -1,0 +1,42 @@
+/** A word query as SQL needs it. */
+
+/** A chunk passes if its `text` or its `folded_characters` match, or the latter are unknown. */
+export interface TextFilter {
+  readonly textGlob: string;
+  readonly foldedCharactersGlob: string;
+}
+
+export interface NameFilter {
+  /** Occurs in the normalized name. */
+  readonly substring: string;
+  /** Matches the normalized name with a space on each side. */
+  readonly glob: string;
+  /** A name that passes needs no verification. */
+  readonly isExact: boolean;
+}
+
+export interface LeafSelector {
+  /** The leaf adds to a file's score and hits. A negated one only decides whether it is a result. */
+  readonly isPositive: boolean;
+  /** An FTS5 expression; `null` selects every chunk. */
+  readonly matchExpression: string | null;
+  /** A file with a selected chunk needs no verification. */
+  readonly isExact: boolean;
+  /** The inclusive range of terms whose instances are the leaf's hits. */
+  readonly countedTerms: { readonly min: string; readonly max: string } | null;
+  readonly textFilter: TextFilter | null;
+  readonly nameFilter: NameFilter;
+}
+
+export type LeafCondition =
+  | { readonly kind: 'leaf'; readonly leafIndex: number }
+  | { readonly kind: 'and' | 'or'; readonly operands: readonly LeafCondition[] }
+  | { readonly kind: 'not'; readonly operand: LeafCondition };
+
+export interface LeafQuery {
+  readonly selectors: readonly LeafSelector[];
+  /** Which leaves a result matches, in its name or its text. */
+  readonly condition: LeafCondition;
+  /** No two positive leaves can have a token in common, so their hit counts add up. */
+  readonly hasDisjointHits: boolean;
+}

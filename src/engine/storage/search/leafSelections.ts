@@ -1,0 +1,119 @@
+/** The SELECT statements of one leaf: its chunks, its files by text, and its files by name. */
+
+import type { Database } from '../../../ports/Database';
+import { CHUNK_SEQUENCE_BITS, getChunkId } from '../indexSchema';
+import type { LeafSelector } from './LeafSelector';
+import { embedSql, selectRows, sql, uniteSelections, type SqlFragment } from './sql';
+
+const SEQUENCE_BITS = embedSql(CHUNK_SEQUENCE_BITS);
+
+/** Counting the instances of a word in more chunks than this would delay the first page. */
+const MAX_COUNTED_CHUNK_COUNT = 3000;
+
+/** The columns of `leaf_matches` that the selections of files return, in order. */
+export const LEAF_MATCH_COLUMNS = embedSql(`file_id, content_id, is_confirmed, matched_name,
+  text_length, frequency, hit_count, first_chunk_id, candidate_chunk_ids`);
+
+/** Removes `countedTerms` from the selectors of frequent words, which then rank by their chunks. */
+export async function limitCountedTerms(
+  database: Database,
+  selectors: readonly LeafSelector[],
+): Promise<readonly LeafSelector[]> {
+  const selections = selectors.flatMap((selector, leafIndex) =>
+    selector.countedTerms
+      ? sql`SELECT ${leafIndex} AS leafIndex FROM (${selectChunkIds(selector)})
+          LIMIT 1 OFFSET ${MAX_COUNTED_CHUNK_COUNT}`
+      : [],
+  );
+  if (selections.length === 0) {
+    return selectors;
+  }
+  const rows = await selectRows<{ leafIndex: number }>(database, uniteSelections(selections));
+  return selectors.map((selector, leafIndex) =>
+    rows.some((row) => row.leafIndex === leafIndex)
+      ? { ...selector, countedTerms: null }
+      : selector,
+  );
+}
+
+export function selectTextMatches(selector: LeafSelector, scope: SqlFragment): SqlFragment {
+  return sql`
+    SELECT files.id, files.content_id, ${Number(selector.isExact)}, NULL,
+      contents.text_length, frequency, hit_count, first_chunk_id, chunk_ids
+    FROM (${selectContentFrequencies(selector)}) AS matches
+    CROSS JOIN files ON files.content_id = matches.content_id
+    CROSS JOIN contents ON contents.id = matches.content_id
+    WHERE ${scope}`;
+}
+
+export function selectNameMatches({ nameFilter }: LeafSelector, scope: SqlFragment): SqlFragment {
+  return sql`
+    SELECT id, content_id, ${Number(nameFilter.isExact)}, name, NULL, NULL, 0, NULL, NULL
+    FROM files
+    WHERE instr(normalized_name, ${nameFilter.substring})
+      AND ' ' || normalized_name || ' ' GLOB ${nameFilter.glob} AND ${scope}`;
+}
+
+export function selectAllFiles(scope: SqlFragment): SqlFragment {
+  return sql`SELECT id, content_id, TRUE, NULL, NULL, NULL, 0, NULL, NULL FROM files WHERE ${scope}`;
+}
+
+/** Lists in order the chunks of a content in which a match of one of `selectors` can be anchored. */
+export async function listCandidateChunkIds(
+  database: Database,
+  selectors: readonly LeafSelector[],
+  contentId: number,
+): Promise<number[]> {
+  if (selectors.length === 0) {
+    return [];
+  }
+  // The text of a file that was opened outside the index has no postings.
+  const unindexedChunks = sql`
+    SELECT id FROM chunks WHERE NOT EXISTS (SELECT 1 FROM files WHERE content_id = ${contentId})`;
+  const selections = [...selectors.map(selectChunkIds), unindexedChunks].map(
+    (selection) => sql`
+      SELECT id FROM (${selection})
+      WHERE id >= ${getChunkId(contentId, 0)} AND id < ${getChunkId(contentId + 1, 0)}`,
+  );
+  const [row] = await selectRows<{ chunkIds: string }>(
+    database,
+    sql`SELECT json_group_array(DISTINCT id) AS chunkIds FROM (${uniteSelections(selections)})`,
+  );
+  return parseChunkIds(row?.chunkIds ?? null);
+}
+
+/** Parses a JSON array of chunk IDs, and sorts it. */
+export function parseChunkIds(json: string | null): number[] {
+  return (JSON.parse(json ?? '[]') as number[]).sort((left, right) => left - right);
+}
+
+function selectContentFrequencies(selector: LeafSelector): SqlFragment {
+  const { countedTerms, isExact } = selector;
+  if (countedTerms) {
+    return sql`
+      SELECT doc >> ${SEQUENCE_BITS} AS content_id, count(*) AS frequency, count(*) AS hit_count,
+        min(doc) AS first_chunk_id, NULL AS chunk_ids
+      FROM term_instances
+      WHERE term >= ${countedTerms.min} AND term <= ${countedTerms.max} AND col = 'body'
+      GROUP BY 1`;
+  }
+  return sql`
+    SELECT id >> ${SEQUENCE_BITS} AS content_id, count(*) AS frequency, NULL AS hit_count,
+      min(id) AS first_chunk_id, ${isExact ? null : sql`json_group_array(id)`} AS chunk_ids
+    FROM (${selectChunkIds(selector)})
+    GROUP BY 1`;
+}
+
+function selectChunkIds({ matchExpression, textFilter }: LeafSelector): SqlFragment {
+  const condition = textFilter
+    ? sql`(coalesce(folded_characters GLOB ${textFilter.foldedCharactersGlob}, TRUE)
+        OR text GLOB ${textFilter.textGlob})`
+    : sql`TRUE`;
+  if (matchExpression === null) {
+    return sql`SELECT id FROM chunks WHERE ${condition}`;
+  }
+  const chunksJoin = textFilter ? sql`CROSS JOIN chunks ON chunks.id = chunk_index.rowid` : sql``;
+  return sql`
+    SELECT chunk_index.rowid AS id FROM chunk_index ${chunksJoin}
+    WHERE chunk_index MATCH ${matchExpression} AND ${condition}`;
+}
