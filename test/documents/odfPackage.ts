@@ -1,15 +1,16 @@
 import { buildZip, type Parts } from './buildZip';
-import { declareNamespaces, escapeXml, joinXml, XML_DECLARATION } from './xml';
+import { declareNamespaces, escapeXml, XML_DECLARATION } from './xml';
 
 const URN = 'urn:oasis:names:tc:opendocument:xmlns';
 
 const NAMESPACES = declareNamespaces({
   ...Object.fromEntries(
-    ['chart', 'draw', 'form', 'manifest', 'office', 'presentation', 'style', 'table', 'text'].map(
+    ['chart', 'form', 'manifest', 'office', 'presentation', 'style', 'table', 'text'].map(
       (prefix) => [prefix, `${URN}:${prefix}:1.0`],
     ),
   ),
   dc: 'http://purl.org/dc/elements/1.1/',
+  draw: `${URN}:drawing:1.0`,
   svg: `${URN}:svg-compatible:1.0`,
   xlink: 'http://www.w3.org/1999/xlink',
 });

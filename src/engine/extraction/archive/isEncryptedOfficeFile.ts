@@ -30,5 +30,5 @@ export async function isEncryptedOfficeFile(
   const directory = await fileSystem.readBytes(path, directoryOffset, DIRECTORY_READ_LENGTH);
   // The names are ASCII in UTF-16, so dropping the zero bytes leaves them readable.
   const streamNames = String.fromCharCode(...directory.filter((byte) => byte !== 0));
-  return !BINARY_FORMAT_STREAM_NAME.test(streamNames);
+  return streamNames.includes('EncryptedPackage') || !BINARY_FORMAT_STREAM_NAME.test(streamNames);
 }

@@ -25,13 +25,10 @@ const URIS_BY_PREFIX: Readonly<Record<string, readonly string[]>> = {
   w16se: ['http://schemas.microsoft.com/office/word/2015/wordml/symex'],
   x: getOoxmlUris('spreadsheetml', 'main'),
 
-  dc: ['http://purl.org/dc/elements/1.1/'],
   draw: getOdfUris('drawing'),
   form: getOdfUris('form'),
-  loext: ['urn:org:documentfoundation:names:experimental:office:xmlns:loext:1.0'],
   manifest: [...getOdfUris('manifest'), 'http://openoffice.org/2001/manifest'],
   math: ['http://www.w3.org/1998/Math/MathML'],
-  meta: getOdfUris('meta'),
   office: getOdfUris('office'),
   officeooo: ['http://openoffice.org/2009/office'],
   presentation: getOdfUris('presentation'),
@@ -39,8 +36,7 @@ const URIS_BY_PREFIX: Readonly<Record<string, readonly string[]>> = {
   svg: getOdfUris('svg-compatible'),
   table: getOdfUris('table'),
   text: getOdfUris('text'),
-
-  enc: ['http://www.w3.org/2001/04/xmlenc#'],
+  xlink: ['http://www.w3.org/1999/xlink'],
 };
 
 /** The prefix by which element rules name each namespace, whichever prefix a document uses. */

@@ -1,0 +1,37 @@
+import { createArchiveExtractor, type Archive } from '../archive/Archive';
+import { getPartKey } from '../archive/partNames';
+import { ExtractionError } from '../ExtractionError';
+import { convertHtmlToText, HTML_ENCODING_DECLARATION } from '../html/convertHtmlToText';
+import { toSections } from '../toSections';
+import { parseLooseXml } from './parseLooseXml';
+import { readChapterTitles } from './readChapterTitles';
+import { readPackageDocument } from './readPackageDocument';
+
+export const extractEpub = createArchiveExtractor(async function* extractChapters(archive) {
+  const { chapterPartNames, tocPartName } = await readPackageDocument(archive);
+  await throwIfEncrypted(archive, chapterPartNames);
+  const titles = tocPartName === undefined ? null : await readChapterTitles(archive, tocPartName);
+
+  let title: string | null = null;
+  for (const [index, partName] of chapterPartNames.entries()) {
+    // A part without its own entry continues the chapter before it.
+    title = titles?.get(getPartKey(partName)) ?? title;
+    const htmlSlices = archive.readPart(partName, HTML_ENCODING_DECLARATION);
+    yield* toSections(convertHtmlToText(htmlSlices, { includesTitle: false }), index + 1, title);
+  }
+});
+
+/** `encryption.xml` also lists obfuscated fonts, which leave the text readable. */
+async function throwIfEncrypted(
+  archive: Archive,
+  chapterPartNames: readonly string[],
+): Promise<void> {
+  const chapterKeys = new Set(chapterPartNames.map(getPartKey));
+  await parseLooseXml(archive, 'META-INF/encryption.xml', {
+    onOpen(name, { uri = '' }) {
+      if (name === 'cipherreference' && chapterKeys.has(getPartKey(uri))) {
+        throw new ExtractionError('encrypted', `partName=${uri}`);
+      }
+    },
+  });
+}
