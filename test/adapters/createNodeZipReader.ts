@@ -1,11 +1,13 @@
-import { once } from 'node:events';
 import type { Readable } from 'node:stream';
-import { promisify } from 'node:util';
+import { inflateRawSync } from 'node:zlib';
 
-import yauzl from 'yauzl';
+import type yauzl from 'yauzl';
 
 import { DocumentReadError } from '../../src/ports/DocumentReadError';
 import type { ZipReader } from '../../src/ports/ZipReader';
+import { openZipFile, type OpenZipFile } from './openZipFile';
+
+const DEFLATE_METHOD = 8;
 
 interface EntryCursor {
   readonly stream: Readable;
@@ -14,13 +16,10 @@ interface EntryCursor {
   remainder: Buffer;
 }
 
-interface OpenArchive {
-  readonly zipFile: yauzl.ZipFile;
+interface OpenArchive extends OpenZipFile {
   readonly entries: readonly yauzl.Entry[];
   readonly cursors: Map<number, EntryCursor>;
 }
-
-const openZipFile = promisify<string, yauzl.Options, yauzl.ZipFile>(yauzl.open);
 
 export function createNodeZipReader(): ZipReader {
   const archives = new Map<number, OpenArchive>();
@@ -42,8 +41,13 @@ export function createNodeZipReader(): ZipReader {
     readEntryBlock: (archiveId, entryIndex, offset, maxLength) =>
       translateErrors(async () => {
         const archive = archives.get(archiveId);
-        if (archive && offset === 0) {
-          await restartEntry(archive, entryIndex);
+        const entry = archive?.entries[entryIndex];
+        if (archive && entry && offset === 0) {
+          if (isSmallEntry(entry, maxLength)) {
+            return inflateEntry(archive, entry, maxLength);
+          }
+          archive.cursors.get(entryIndex)?.stream.destroy();
+          archive.cursors.set(entryIndex, await openCursor(archive, entry));
         }
         const cursor = archive?.cursors.get(entryIndex);
         if (!cursor) {
@@ -65,44 +69,47 @@ export function createNodeZipReader(): ZipReader {
 }
 
 async function readCentralDirectory(path: string): Promise<OpenArchive> {
-  // Like java.util.zip, accept any entry name and do not trust the declared sizes.
-  const zipFile = await openZipFile(path, {
-    autoClose: false,
-    decodeStrings: false,
-    validateEntrySizes: false,
-  });
+  const { zipFile, readRange } = await openZipFile(path);
   const entries: yauzl.Entry[] = [];
-  zipFile.on('entry', (entry: yauzl.Entry) => {
-    if (!getEntryName(entry).endsWith('/')) {
-      entries.push(entry);
-    }
-  });
   try {
-    await once(zipFile, 'end');
+    for await (const entry of zipFile.eachEntry()) {
+      if (!getEntryName(entry).endsWith('/')) {
+        entries.push(entry);
+      }
+    }
   } catch (error) {
     zipFile.close();
     throw error;
   }
-  return { zipFile, entries, cursors: new Map() };
+  return { zipFile, readRange, entries, cursors: new Map() };
 }
 
 function getEntryName(entry: yauzl.Entry): string {
   return entry.fileNameRaw.toString('utf8');
 }
 
-async function restartEntry(archive: OpenArchive, entryIndex: number): Promise<void> {
-  const entry = archive.entries[entryIndex];
-  if (!entry) {
-    return;
-  }
-  archive.cursors.get(entryIndex)?.stream.destroy();
-  const stream = await new Promise<Readable>((resolve, reject) => {
-    archive.zipFile.openReadStream(entry, (error, result) =>
-      error ? reject(error) : resolve(result),
-    );
-  });
+/** Most entries fit in one block, and setting up a stream would cost more than inflating them. */
+function isSmallEntry(entry: yauzl.Entry, maxLength: number): boolean {
+  return (
+    entry.compressionMethod === DEFLATE_METHOD &&
+    Math.max(entry.compressedSize, entry.uncompressedSize) < maxLength
+  );
+}
+
+async function inflateEntry(
+  { zipFile, readRange }: OpenArchive,
+  entry: yauzl.Entry,
+  maxLength: number,
+): Promise<Uint8Array> {
+  const { fileDataStart } = await zipFile.readLocalFileHeaderPromise(entry, { minimal: true });
+  const deflatedBytes = readRange(fileDataStart, entry.compressedSize);
+  return new Uint8Array(inflateRawSync(deflatedBytes, { maxOutputLength: maxLength - 1 }));
+}
+
+async function openCursor({ zipFile }: OpenArchive, entry: yauzl.Entry): Promise<EntryCursor> {
+  const stream = await zipFile.openReadStreamPromise(entry);
   const buffers = stream[Symbol.asyncIterator]() as AsyncIterator<Buffer>;
-  archive.cursors.set(entryIndex, { stream, buffers, remainder: Buffer.alloc(0) });
+  return { stream, buffers, remainder: Buffer.alloc(0) };
 }
 
 async function readBlock(cursor: EntryCursor, maxLength: number): Promise<Uint8Array> {
