@@ -1,5 +1,8 @@
 const androidPreset = require('jest-expo/android/jest-preset');
 
+// Dates are the same on every machine, in a zone that has daylight saving time.
+process.env.TZ = 'America/New_York';
+
 /** Packages that ship only ES modules or untranspiled source. Each entry is a name prefix. */
 const TRANSFORMED_PACKAGES = [
   '@exodus/bytes',
