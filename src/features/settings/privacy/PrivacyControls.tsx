@@ -1,0 +1,68 @@
+import ExternalLink from 'lucide-react-native/icons/external-link';
+import FolderOpen from 'lucide-react-native/icons/folder-open';
+import Trash from 'lucide-react-native/icons/trash';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { useRuntime } from '../../../state/RuntimeContext';
+import { useShowSnackbar } from '../../../state/SnackbarContext';
+import { useRunAction } from '../../../state/useRunAction';
+import { useStorageAccess } from '../../../state/useStorageAccess';
+import { AppText, Icon, iconSizes, ListGroup, ListItem, spacing } from '../../../ui';
+
+export function PrivacyControls() {
+  return (
+    <ListGroup>
+      <StorageAccessItem />
+      <ClearHistoryItem />
+    </ListGroup>
+  );
+}
+
+function StorageAccessItem() {
+  const { isGranted, requestAccess } = useStorageAccess();
+  return (
+    <ListItem
+      icon={FolderOpen}
+      title="Access to all files"
+      value={
+        <View style={styles.value}>
+          <AppText color="onSurfaceVariant">{isGranted ? 'On' : 'Off'}</AppText>
+          <Icon icon={ExternalLink} size={iconSizes.button} />
+        </View>
+      }
+      onPress={requestAccess}
+    />
+  );
+}
+
+function ClearHistoryItem() {
+  const { searchHistory } = useRuntime();
+  const entries = useStore(searchHistory.store);
+  const runAction = useRunAction();
+  const showSnackbar = useShowSnackbar();
+
+  async function clearHistory(): Promise<void> {
+    await searchHistory.clearEntries();
+    showSnackbar({
+      message: 'Search history cleared',
+      action: {
+        label: 'Undo',
+        onPress: () => runAction(() => searchHistory.restoreEntries(entries)),
+      },
+    });
+  }
+
+  return (
+    <ListItem
+      icon={Trash}
+      title="Clear search history"
+      isDisabled={entries.length === 0}
+      onPress={() => runAction(clearHistory)}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  value: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+});

@@ -1,0 +1,32 @@
+import { useQuery } from '@tanstack/react-query';
+
+import type { ProductsByLevel } from '../../domain/subscription/Subscription';
+import { useRuntime } from '../../state/RuntimeContext';
+
+interface StoreProducts {
+  /** `undefined` until the store has answered. A later failure keeps the last answer. */
+  readonly products: ProductsByLevel | undefined;
+  /** The last completed request failed. Stays `true` during a retry. */
+  readonly isUnreachable: boolean;
+  /** Rejects with `BillingError`. */
+  readonly refetchProducts: () => Promise<unknown>;
+}
+
+/** Also verifies the purchases, so that what is offered agrees with what the user owns. */
+export function useStoreProducts(): StoreProducts {
+  const { subscription } = useRuntime();
+  const { data, dataUpdatedAt, errorUpdatedAt, refetch } = useQuery({
+    queryKey: ['storeProducts'],
+    queryFn: async () => {
+      await subscription.verifyPurchases();
+      return subscription.fetchProducts();
+    },
+    staleTime: 0,
+  });
+
+  return {
+    products: data,
+    isUnreachable: errorUpdatedAt > dataUpdatedAt,
+    refetchProducts: () => refetch({ throwOnError: true }),
+  };
+}
