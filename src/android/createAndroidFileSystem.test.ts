@@ -51,7 +51,7 @@ test('a failed read of an existing file has the code other', async () => {
 test('a native rejection becomes a FileOperationError with the same code', async () => {
   const fileSystem = createFileSystem({ renameFile: createRejectingFunction('cross-volume') });
 
-  await expect(fileSystem.renameFile('/a', '/b')).rejects.toMatchObject({
+  await expect(fileSystem.renameFile('/a', '/b', { overwrite: true })).rejects.toMatchObject({
     name: 'FileOperationError',
     code: 'cross-volume',
   });

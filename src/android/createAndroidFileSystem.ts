@@ -40,8 +40,12 @@ export function createAndroidFileSystem(
 
     copyFile: (sourcePath, targetPath) =>
       translateError('copy', sourcePath, fileAccess.copyFile(sourcePath, targetPath)),
-    renameFile: (sourcePath, targetPath) =>
-      translateError('rename', sourcePath, fileAccess.renameFile(sourcePath, targetPath)),
+    renameFile: (sourcePath, targetPath, { overwrite }) =>
+      translateError(
+        'rename',
+        sourcePath,
+        fileAccess.renameFile(sourcePath, targetPath, overwrite),
+      ),
     deleteFile: (path) => translateError('delete', path, fileAccess.deleteFile(path)),
     createDirectory: (path) => translateError('create', path, fileAccess.createDirectory(path)),
   };
