@@ -53,9 +53,10 @@ export function createCrashReporting({
 
   async function setOptIn(isOptedIn: boolean): Promise<void> {
     await optInRecord.updateValue(() => isOptedIn);
-    // The reporter stores native crashes while collection is off, and would upload them once it is
-    // on. After an opt-out, the queued reports must not be sent either.
-    await crashReporter.deleteUnsentReports();
+    if (isOptedIn) {
+      // Native crashes are stored while collection is off, and would be uploaded once it is on.
+      await crashReporter.deleteUnsentReports();
+    }
     applyOptIn();
   }
 

@@ -1,7 +1,4 @@
-/**
- * @jest-environment ./test/support/TimeZoneEnvironment.js
- * @jest-environment-options {"timeZone": "America/New_York"}
- */
+/** The UTC offsets are those of America/New_York, the time zone that jest.config.js sets. */
 
 import { createFakeDevice } from '../../../test/fakes/createFakeDevice';
 import { createTestStorage } from '../../../test/support/createTestStorage';
