@@ -140,9 +140,8 @@ export async function createIndexManager({
     store,
     async completeSetup(settings) {
       await saveSettings(settings);
+      await saveStatus({ isSetupComplete: true });
       await startJob('update');
-      // Without access no job has started, and granting access starts it.
-      await saveStatus({ isSetupComplete: true, isStoppedByUser: false });
     },
     async updateSettings(changes) {
       await saveSettings(changes);

@@ -88,7 +88,10 @@ export function claimFiles(
   return claimMatchingFiles(database, `attempt_count = 0 AND pool = '${pool}'`, maxCount);
 }
 
-/** Call it only while the running job holds no other claim. */
+/**
+ * Claims a file with the fewest failed attempts above zero, so that unrelated kills do not add up
+ * on one file. Call it only while the running job holds no other claim.
+ */
 export async function claimInterruptedFile(database: Database): Promise<ClaimedFile | null> {
   const [file] = await claimMatchingFiles(database, 'attempt_count > 0', 1);
   return file ?? null;
@@ -103,7 +106,7 @@ async function claimMatchingFiles(
     `SELECT ${FILE_COLUMNS}, attempt_count AS failedAttemptCount
      FROM extraction_queue JOIN files ON id = file_id
      WHERE is_deferred = 0 AND ${condition}
-     ORDER BY extraction_queue.modified_at_ms DESC LIMIT ?`,
+     ORDER BY attempt_count, pool, extraction_queue.modified_at_ms DESC LIMIT ?`,
     [maxCount],
   );
   await runWithList(

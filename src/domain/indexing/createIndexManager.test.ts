@@ -1,0 +1,215 @@
+import { readFileSync, writeFileSync } from 'node:fs';
+
+import Sqlite from 'better-sqlite3';
+
+import { createFakeDevice, type FakeDeviceState } from '../../../test/fakes/createFakeDevice';
+import { searchNames, waitForState } from '../../../test/indexing/inspectIndex';
+import { addCleanup } from '../../../test/support/cleanup';
+import { createTestStorage, type TestStorage } from '../../../test/support/createTestStorage';
+import { openTestUserData } from '../../../test/support/openTestUserData';
+import type { IndexJobState } from '../../engine/indexing/IndexJob';
+import { createDefaultIndexSettings } from '../../engine/indexing/IndexSettings';
+import { openEngine } from '../../engine/openEngine';
+import { createSearchHistory } from '../../user-data/createSearchHistory';
+import { createStorageAccess } from '../access/createStorageAccess';
+import { createIndexManager } from './createIndexManager';
+
+async function launchManager(storage: TestStorage, deviceState?: Partial<FakeDeviceState>) {
+  const device = createFakeDevice(deviceState);
+  const services = { ...storage.services, ...device.services };
+  const engine = await openEngine(services);
+  const userData = await openTestUserData(storage);
+  const storageAccess = await createStorageAccess(services);
+  const manager = await createIndexManager({ engine, userData, storageAccess, services });
+  const { jobStore } = engine.indexer;
+
+  function close(): Promise<void> {
+    manager.dispose();
+    return engine.close();
+  }
+  addCleanup(close);
+
+  return {
+    storage,
+    device,
+    engine,
+    userData,
+    manager,
+    close,
+    getJobState: () => jobStore.getState().state,
+    waitForJob: (state: IndexJobState) => waitForState(jobStore, (job) => job.state === state),
+  };
+}
+
+/** Resolves while the first job is running. */
+async function launchAndStartJob() {
+  const storage = createTestStorage({ 'a.txt': 'apple', 'Docs/b.txt': 'apple' });
+  const launch = await launchManager(storage);
+  await launch.manager.completeSetup({
+    ...launch.manager.store.getState().settings,
+    maxFileSizeMb: 10,
+  });
+  return launch;
+}
+
+async function createIndexedStorage(): Promise<TestStorage> {
+  const { waitForJob, close, storage } = await launchAndStartJob();
+  await waitForJob('done');
+  await close();
+  return storage;
+}
+
+test('the first launch offers the internal volume and starts no job', async () => {
+  const { manager, storage, getJobState } = await launchManager(createTestStorage());
+
+  expect(manager.store.getState()).toMatchObject({
+    settings: createDefaultIndexSettings([storage.internalPath]),
+    isSetupComplete: false,
+    hasIndex: false,
+  });
+  expect(getJobState()).toBe('idle');
+});
+
+test('a later launch updates the index', async () => {
+  const storage = await createIndexedStorage();
+  storage.writeFile('c.txt', 'pear');
+
+  const { engine, waitForJob } = await launchManager(storage);
+  await waitForJob('done');
+
+  expect(await searchNames(engine, 'pear')).toEqual(['c.txt']);
+});
+
+test('a launch without access keeps the index, and updates it once access is granted', async () => {
+  const launch = await launchManager(await createIndexedStorage(), { isAccessGranted: false });
+  await launch.manager.startJob('update');
+  expect(launch.getJobState()).toBe('idle');
+  expect(launch.manager.store.getState().hasIndex).toBe(true);
+
+  await launch.device.services.storagePermission.openSettings();
+
+  expect(await launch.waitForJob('done')).toMatchObject({ scannedCount: 2 });
+});
+
+test('leaving the app pauses the job, and returning resumes it', async () => {
+  const { device, getJobState, waitForJob } = await launchAndStartJob();
+
+  device.store.setState({ isForeground: false });
+  expect(getJobState()).toBe('paused');
+  device.store.setState({ isForeground: true });
+
+  expect(await waitForJob('done')).toMatchObject({ indexedCount: 2 });
+});
+
+test('returning to the app does not resume a job that the user paused', async () => {
+  const { device, manager, getJobState } = await launchAndStartJob();
+  await manager.pauseJob();
+
+  device.store.setState({ isForeground: false });
+  device.store.setState({ isForeground: true });
+
+  expect(getJobState()).toBe('paused');
+});
+
+test('the wake lock is held only while a job runs', async () => {
+  const { device, waitForJob } = await launchAndStartJob();
+  expect(device.store.getState().isWakeLockHeld).toBe(true);
+
+  await waitForJob('done');
+
+  expect(device.store.getState().isWakeLockHeld).toBe(false);
+});
+
+test.each(['pauseJob', 'cancelJob'] as const)(
+  'after %s, only the user restarts indexing in a later launch',
+  async (command) => {
+    const firstLaunch = await launchAndStartJob();
+    await firstLaunch.manager[command]();
+    await firstLaunch.close();
+
+    const { manager, engine, getJobState, waitForJob } = await launchManager(firstLaunch.storage);
+    await manager.updateSettings({ maxFileSizeMb: 20 });
+    expect(getJobState()).toBe('idle');
+    await manager.resumeJob();
+    await waitForJob('done');
+
+    expect(await searchNames(engine, 'apple')).toEqual(['a.txt', 'b.txt']);
+  },
+);
+
+test('a rebuild replaces a running update', async () => {
+  const { manager, waitForJob } = await launchAndStartJob();
+
+  await manager.startJob('rebuild');
+
+  expect(await waitForJob('done')).toMatchObject({ kind: 'rebuild', indexedCount: 2 });
+});
+
+test('a new root is indexed without a further command', async () => {
+  const { manager, storage, engine, waitForJob } = await launchAndStartJob();
+  await waitForJob('done');
+  storage.writeFile(`${storage.sdCardPath}/c.txt`, 'pear');
+
+  await manager.updateSettings({ rootPaths: [storage.internalPath, storage.sdCardPath] });
+  await waitForJob('done');
+
+  expect(await searchNames(engine, 'pear')).toEqual(['c.txt']);
+});
+
+test('invalid settings are rejected and change nothing', async () => {
+  const { manager } = await launchAndStartJob();
+
+  await expect(manager.updateSettings({ maxFileSizeMb: 0 })).rejects.toThrow();
+
+  expect(manager.store.getState().settings.maxFileSizeMb).toBe(10);
+});
+
+describe('a corrupt index', () => {
+  function overwriteTable(indexPath: string, tableName: string): void {
+    const database = new Sqlite(indexPath);
+    const pageSize = Number(database.pragma('page_size', { simple: true }));
+    const statement = database.prepare('SELECT rootpage FROM sqlite_schema WHERE name = ?');
+    const endOffset = Number(statement.pluck().get(tableName)) * pageSize;
+    database.close();
+    writeFileSync(indexPath, readFileSync(indexPath).fill(0xff, endOffset - pageSize, endOffset));
+  }
+
+  test('found at launch is rebuilt with the settings and the history intact', async () => {
+    const storage = await createIndexedStorage();
+    const query = {
+      text: 'apple',
+      syntax: 'simple',
+      caseSensitive: false,
+      maxTokenGap: 5,
+    } as const;
+    const historyEntry = { query, mode: 'full', searchedAtMs: 0 } as const;
+    await createSearchHistory(await openTestUserData(storage)).addEntry(historyEntry);
+    writeFileSync(storage.indexPath, 'not a database'.repeat(100));
+
+    const { manager, engine, userData, waitForJob } = await launchManager(storage);
+    await waitForJob('done');
+
+    expect(await searchNames(engine, 'apple')).toEqual(['a.txt', 'b.txt']);
+    expect(manager.store.getState()).toMatchObject({
+      wasIndexReset: true,
+      settings: { maxFileSizeMb: 10 },
+    });
+    expect(createSearchHistory(userData).store.getState()).toEqual([historyEntry]);
+  });
+
+  test.each([
+    { finder: 'the launch', tableName: 'index_state' },
+    { finder: 'a job', tableName: 'directories' },
+    { finder: 'a search', tableName: 'chunks' },
+  ])('that $finder finds is reported and rebuilt', async ({ tableName }) => {
+    const storage = await createIndexedStorage();
+    overwriteTable(storage.indexPath, tableName);
+
+    const { manager, engine, waitForJob } = await launchManager(storage);
+    await Promise.allSettled([searchNames(engine, 'apple')]);
+    await waitForJob('done');
+
+    expect(manager.store.getState().wasIndexReset).toBe(true);
+    expect(await searchNames(engine, 'apple')).toEqual(['a.txt', 'b.txt']);
+  });
+});

@@ -1,0 +1,63 @@
+import { existsSync, readFileSync } from 'node:fs';
+import { relative } from 'node:path';
+
+import type { Engine } from '../../src/engine/Engine';
+import { DEFAULT_TOKEN_GAP } from '../../src/engine/query/SearchQuery';
+import type { ReadonlyStore } from '../../src/engine/ReadonlyStore';
+import { DEFAULT_SORT, EMPTY_FILTER } from '../../src/engine/search/ResultView';
+import type { ResultItem } from '../../src/engine/search/SearchEngine';
+import type { TestStorage } from '../support/createTestStorage';
+
+/** Returns the first page of a Simple search. */
+export async function searchItems(engine: Engine, text: string): Promise<ResultItem[]> {
+  const resultSet = await engine.searchEngine.runSearch({
+    text,
+    syntax: 'simple',
+    caseSensitive: false,
+    maxTokenGap: DEFAULT_TOKEN_GAP,
+  });
+  const items = await resultSet.getPage({ sort: DEFAULT_SORT, filter: EMPTY_FILTER }, 1);
+  await resultSet.release();
+  return items;
+}
+
+export async function searchNames(engine: Engine, text: string): Promise<string[]> {
+  return (await searchItems(engine, text)).map((item) => item.name).sort();
+}
+
+/** Returns each file's skip reason, or else its status, by path relative to the internal volume. */
+export async function readEntries(
+  engine: Engine,
+  storage: TestStorage,
+): Promise<Record<string, string>> {
+  const files = await engine.indexReader.listFiles({ offset: 0, limit: 10_000 });
+  return Object.fromEntries(
+    files.map((file) => [
+      relative(storage.internalPath, file.path),
+      file.skipReason ?? file.status,
+    ]),
+  );
+}
+
+/** Returns the bytes of the database file and its write-ahead log. */
+export function readIndexBytes({ indexPath }: TestStorage): Buffer {
+  const paths = [indexPath, `${indexPath}-wal`].filter((path) => existsSync(path));
+  return Buffer.concat(paths.map((path) => readFileSync(path)));
+}
+
+export function waitForState<State>(
+  store: ReadonlyStore<State>,
+  isExpected: (state: State) => boolean,
+): Promise<State> {
+  return new Promise((resolve) => {
+    const unsubscribe = store.subscribe(resolveIfExpected);
+    resolveIfExpected(store.getState());
+
+    function resolveIfExpected(state: State): void {
+      if (isExpected(state)) {
+        unsubscribe();
+        resolve(state);
+      }
+    }
+  });
+}
