@@ -8,7 +8,7 @@ import {
   unionSets,
   type CharacterSet,
 } from './CharacterSet';
-import type { PatternNode } from './parsePattern';
+import type { PatternNode } from './convertParseTree';
 
 /**
  * A substring of a match, with one set per character. Only the last set can hold a line feed, so

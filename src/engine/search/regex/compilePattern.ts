@@ -5,9 +5,9 @@ import { analyzePattern } from './analyzePattern';
 import { buildTermGlobs } from './buildTermGlobs';
 import { buildTextGlobs } from './buildTextGlobs';
 import { formatRegExpClass } from './CharacterSet';
-import { compileMatcher, type Matcher } from './compileMatcher';
+import { compileProgram, type Program } from './compileProgram';
+import { convertParseTree } from './convertParseTree';
 import { expandShorthands } from './expandShorthands';
-import { parsePattern } from './parsePattern';
 import { validatePattern } from './validatePattern';
 
 /**
@@ -16,6 +16,7 @@ import { validatePattern } from './validatePattern';
  */
 export interface Pattern {
   readonly isGrep: boolean;
+  readonly program: Program;
   /** A text that holds a hit matches one of these. */
   readonly textGlobs: readonly string[];
   /** A text that holds a hit has a term that matches one of these; `null` if none is required. */
@@ -24,28 +25,24 @@ export interface Pattern {
   readonly factorRegExp: RegExp;
   /** Sticky. Captures the alphabet's run before an offset, and matches its run after it. */
   readonly segmentRegExp: RegExp;
-  readonly matcher: Matcher;
-  /** Matches the pattern and one more character. */
-  readonly lookaheadMatcher: Matcher;
 }
 
 /** Throws `QueryError` if `query.text` is not a valid pattern. */
 export function compilePattern(query: Omit<SearchQuery, 'maxTokenGap'>): Pattern {
   validatePattern(query.text);
   const isGrep = query.syntax === 'grep';
-  const source = expandShorthands(query.text);
   const flags = RE2JS.MULTILINE | (query.caseSensitive ? 0 : RE2JS.CASE_INSENSITIVE);
-  const { factors, alphabet } = analyzePattern(parsePattern(source, flags), isGrep);
+  const program = compileProgram(expandShorthands(query.text), flags);
+  const { factors, alphabet } = analyzePattern(convertParseTree(program.parseTree), isGrep);
   const factorSources = factors.map((factor) => factor.map(formatRegExpClass).join(''));
   const alphabetClass = formatRegExpClass(alphabet);
 
   return {
     isGrep,
+    program,
     textGlobs: buildTextGlobs(factors),
     termGlobs: buildTermGlobs(factors),
     factorRegExp: new RegExp(factorSources.join('|'), 'gu'),
     segmentRegExp: new RegExp(`(?<=(${alphabetClass}*))${alphabetClass}*`, 'yu'),
-    matcher: compileMatcher(source, flags),
-    lookaheadMatcher: compileMatcher(`(?:${source})(?s:.)`, flags),
   };
 }

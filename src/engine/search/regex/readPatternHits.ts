@@ -16,9 +16,6 @@ import {
 /** Hits that start this far after the first one can share its snippet. */
 const FIRST_SNIPPET_REACH = 500;
 
-/** A hit that a window's end cut short leaves only the window's last code point unmatched. */
-const MAX_CODE_POINT_LENGTH = 2;
-
 export async function readFirstHits(
   scan: Scan,
   locations: readonly ChunkLocation[],
@@ -80,11 +77,7 @@ function joinTruncatedHit(window: ChunkWindow, hits: TextRange[], nextHits: Text
   const lastHit = hits.at(-1);
   const [nextHit] = nextHits;
   const windowEnd = getChunkEnd(window) + window.textAfter.length;
-  if (
-    nextHit &&
-    lastHit?.end === nextHit.start &&
-    windowEnd - lastHit.end <= MAX_CODE_POINT_LENGTH
-  ) {
+  if (lastHit?.end === windowEnd && nextHit?.start === windowEnd) {
     hits.pop();
     nextHits[0] = { start: lastHit.start, end: nextHit.end };
   }

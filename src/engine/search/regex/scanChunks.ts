@@ -45,14 +45,15 @@ export async function findTextHits(
   maxCount: number,
 ): Promise<TextRange[]> {
   const hits: TextRange[] = [];
-  const steps = scanText(pattern, window);
-  while (hits.length < maxCount && !(await deadline.checkExpired())) {
-    const step = steps.next();
-    if (step.done) {
-      break;
+  if (await deadline.checkExpired()) {
+    return hits;
+  }
+  for (const hit of scanText(pattern, window)) {
+    if (hit) {
+      hits.push(hit);
     }
-    if (step.value) {
-      hits.push(step.value);
+    if (hit ? hits.length === maxCount : await deadline.checkExpired()) {
+      break;
     }
   }
   return hits;

@@ -1,14 +1,13 @@
-import { RE2JS, RE2JSSyntaxException } from 're2js';
+import { RE2JSSyntaxException } from 're2js';
 
 import { QueryError, type RegexErrorReason } from '../../query/QueryError';
 import { MAX_NESTING_DEPTH, MAX_QUERY_LENGTH } from '../../query/SearchQuery';
+import { parseSource } from './compileProgram';
 import { tokenizePattern, type PatternToken } from './tokenizePattern';
 
-/**
- * One re2js call cannot be interrupted, and its cost is at most the program size times the input
- * length. This size admits one counted repetition of the maximum count, such as `.{0,1000}`.
- */
-const MAX_PROGRAM_SIZE = 2500;
+/** Parsing one of these classes takes up to 5 ms on Hermes, and cannot be interrupted. */
+const UNICODE_CLASS = /\\[wWpP]/g;
+const MAX_UNICODE_CLASS_COUNT = 50;
 
 const UNSUPPORTED_CONSTRUCTS: readonly { regexReason: RegexErrorReason; prefix: RegExp }[] = [
   { regexReason: 'lookaround', prefix: /^\(\?<?[=!]/ },
@@ -39,10 +38,12 @@ export function validatePattern(source: string): void {
   const tokens = tokenizePattern(source);
   rejectUnsupportedConstructs(source, tokens);
   const unmatchedParenthesis = matchParentheses(tokens);
+  if ((source.match(UNICODE_CLASS)?.length ?? 0) > MAX_UNICODE_CLASS_COUNT) {
+    throw new QueryError('invalid-regex', { regexReason: 'too-complex' });
+  }
 
-  let programSize: number;
   try {
-    programSize = RE2JS.compile(source).programSize();
+    parseSource(source);
   } catch (error) {
     if (!(error instanceof RE2JSSyntaxException)) {
       throw error;
@@ -54,9 +55,6 @@ export function validatePattern(source: string): void {
         ? unmatchedParenthesis
         : locateFragment(source, tokens, error.getPattern() ?? '\\');
     throw new QueryError('invalid-regex', { regexReason, offset, fragment });
-  }
-  if (programSize > MAX_PROGRAM_SIZE) {
-    throw new QueryError('invalid-regex', { regexReason: 'too-complex' });
   }
 }
 
@@ -101,7 +99,7 @@ function locateFragment(source: string, tokens: readonly PatternToken[], text: s
 
 function findInvalidFragment(source: string): string | null {
   try {
-    RE2JS.compile(source);
+    parseSource(source);
     return null;
   } catch (error) {
     return error instanceof RE2JSSyntaxException ? error.getPattern() : null;
