@@ -10,5 +10,13 @@ jest.mock(
   () => jest.requireActual<{ default: object }>('react-native-safe-area-context/jest/mock').default,
 );
 
+// React Native's mock of View omits the commands that an Android ripple sends.
+Object.assign(
+  jest.requireMock<object>('react-native/Libraries/Components/View/ViewNativeComponent'),
+  {
+    Commands: { hotspotUpdate: () => undefined, setPressed: () => undefined },
+  },
+);
+
 // The app does real file and database work, which can be slow on a busy machine.
 configure({ asyncUtilTimeout: 20_000 });

@@ -1,0 +1,50 @@
+import { existsSync } from 'node:fs';
+import { delimiter, join } from 'node:path';
+
+import { defineConfig } from '@playwright/test';
+
+const APP_PORT = process.env.APP_PORT ?? '8091';
+const APP_URL = `http://localhost:${APP_PORT}`;
+const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+const SCREENSHOT_DIRECTORY = 'test/screenshots';
+
+/** Returns `undefined` to use the browser from `npx playwright install chromium`. */
+function findChromium(): string | undefined {
+  const candidatePaths = String(process.env.PATH)
+    .split(delimiter)
+    .flatMap((directory) => CHROMIUM_NAMES.map((name) => join(directory, name)));
+  return process.env.CHROMIUM_PATH ?? candidatePaths.find((path) => existsSync(path));
+}
+
+export default defineConfig({
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'list',
+  // The first page load waits for Metro to build the bundle.
+  timeout: 240_000,
+  expect: { timeout: 30_000 },
+  use: {
+    baseURL: APP_URL,
+    actionTimeout: 30_000,
+    viewport: { width: 412, height: 915 },
+    locale: 'en-US',
+    timezoneId: 'UTC',
+    launchOptions: { executablePath: findChromium() },
+  },
+  projects: [
+    { name: 'browser', testDir: 'test/browser' },
+    { name: 'light', testDir: SCREENSHOT_DIRECTORY },
+    { name: 'dark', testDir: SCREENSHOT_DIRECTORY, use: { colorScheme: 'dark' } },
+    {
+      name: 'compact',
+      testDir: SCREENSHOT_DIRECTORY,
+      use: { viewport: { width: 360, height: 760 } },
+    },
+  ],
+  webServer: {
+    command: `npm run dev -- --port ${APP_PORT}`,
+    url: APP_URL,
+    reuseExistingServer: !process.env.CI,
+    timeout: 120_000,
+  },
+});

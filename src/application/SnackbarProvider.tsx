@@ -1,0 +1,75 @@
+import { NavigationContainerRefContext } from '@react-navigation/native';
+import { use, useCallback, useEffect, useState, useSyncExternalStore, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import type { RootParamList } from '../state/routes';
+import { SnackbarContext, type SnackbarRequest } from '../state/SnackbarContext';
+import { Snackbar, spacing } from '../ui';
+
+const MESSAGE_DURATION_MS = 4000;
+const ACTION_DURATION_MS = 8000;
+
+/** The height of the bar or footer that a snackbar must clear, above the system's inset. */
+const DEFAULT_BOTTOM_BAR_HEIGHT = 76;
+const BOTTOM_BAR_HEIGHTS: Partial<Record<string, number>> = {
+  Tabs: 64,
+  Subscription: 104,
+} satisfies Partial<Record<keyof RootParamList, number>>;
+
+export function SnackbarProvider({ children }: { readonly children: ReactNode }) {
+  const [request, setRequest] = useState<SnackbarRequest | null>(null);
+
+  useEffect(() => {
+    if (!request) {
+      return undefined;
+    }
+    const durationMs = request.action ? ACTION_DURATION_MS : MESSAGE_DURATION_MS;
+    const timer = setTimeout(() => setRequest(null), durationMs);
+    return () => clearTimeout(timer);
+  }, [request]);
+
+  return (
+    <SnackbarContext value={setRequest}>
+      {children}
+      {request && <SnackbarHost request={request} onDismiss={() => setRequest(null)} />}
+    </SnackbarContext>
+  );
+}
+
+interface SnackbarHostProps {
+  readonly request: SnackbarRequest;
+  readonly onDismiss: () => void;
+}
+
+function SnackbarHost({ request: { message, action }, onDismiss }: SnackbarHostProps) {
+  const bottomInset = Math.max(useSafeAreaInsets().bottom, spacing.sm);
+  const bottomBarHeight = BOTTOM_BAR_HEIGHTS[useTopRouteName()] ?? DEFAULT_BOTTOM_BAR_HEIGHT;
+
+  function runAction(): void {
+    onDismiss();
+    action?.onPress();
+  }
+
+  return (
+    <View style={[styles.host, { bottom: bottomInset + bottomBarHeight }]}>
+      <Snackbar message={message} action={action && { label: action.label, onPress: runAction }} />
+    </View>
+  );
+}
+
+function useTopRouteName(): string {
+  const container = use(NavigationContainerRefContext);
+  const subscribeToState = useCallback(
+    (listener: () => void) => container?.addListener('state', listener) ?? (() => undefined),
+    [container],
+  );
+  return useSyncExternalStore(
+    subscribeToState,
+    () => container?.getRootState()?.routes.at(-1)?.name ?? '',
+  );
+}
+
+const styles = StyleSheet.create({
+  host: { position: 'absolute', left: 0, right: 0, pointerEvents: 'box-none' },
+});
