@@ -99,7 +99,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     ...typography.listTitle,
     padding: 0,
     color: colors.onSurface,
-    outlineWidth: 0,
-    outlineStyle: 'solid',
   },
 }));

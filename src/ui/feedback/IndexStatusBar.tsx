@@ -10,14 +10,19 @@ import { AppText } from '../text/AppText';
 import { createThemedStyles, gutters, MIN_TOUCH_TARGET, radii, spacing } from '../theme';
 import { ProgressBar } from './ProgressBar';
 
+type JobProgress = Pick<
+  IndexJob,
+  'state' | 'scannedCount' | 'queuedCount' | 'indexedCount' | 'skippedCount'
+>;
+
 interface IndexStatusBarProps {
-  readonly job: IndexJob;
+  readonly job: JobProgress;
   readonly onOpen: () => void;
   readonly onPause: () => void;
   readonly onResume: () => void;
 }
 
-function formatJobStatus(job: IndexJob): string | null {
+function formatJobStatus(job: JobProgress): string | null {
   const percentLabel = job.queuedCount !== null && `${getProgressPercent(job)}%`;
   switch (job.state) {
     case 'scanning':

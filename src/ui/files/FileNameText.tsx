@@ -1,12 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 
 import type { TextRange } from '../../engine/analysis/TextChunk';
-import { findCharacterBoundary, isRightToLeft, shiftRanges } from '../format';
+import { shiftRanges } from '../format';
 import { HighlightedText } from '../text/HighlightedText';
 import type { TextVariant } from '../theme';
+import { findSuffixOffset } from './findSuffixOffset';
 
-const MAX_UNSPLIT_LENGTH = 28;
-const SUFFIX_LENGTH = 13;
 const NO_BREAK_SPACE = '\u00A0';
 
 interface FileNameTextProps {
@@ -18,13 +17,9 @@ interface FileNameTextProps {
 /** One line that truncates in the middle. A long name is a shrinking prefix and a fixed suffix. */
 export function FileNameText({ name, highlights = [], variant = 'titleSmall' }: FileNameTextProps) {
   const lineProps = { variant, numberOfLines: 1 };
+  const suffixOffset = findSuffixOffset(name);
 
-  // Two text views would break the order and the joining of right-to-left letters.
-  if (
-    name.length <= MAX_UNSPLIT_LENGTH ||
-    isRightToLeft(name) ||
-    isRightToLeft(name.slice(-SUFFIX_LENGTH))
-  ) {
+  if (suffixOffset === null) {
     return (
       <HighlightedText
         {...lineProps}
@@ -36,7 +31,6 @@ export function FileNameText({ name, highlights = [], variant = 'titleSmall' }: 
     );
   }
 
-  const suffixOffset = findCharacterBoundary(name, name.length - SUFFIX_LENGTH);
   // An ordinary space has no width at either end of a line.
   const text = name.replaceAll(' ', NO_BREAK_SPACE);
   return (

@@ -4,7 +4,7 @@ import { getFileType } from '../../engine/extraction/formatRegistry';
 import type { FileType } from '../../engine/fileTypes';
 import { formatBadgeLabel } from '../format';
 import { AppText } from '../text/AppText';
-import { spacing, useTheme, type ColorToken } from '../theme';
+import { useTheme, type ColorToken } from '../theme';
 
 const TINTS = {
   pdf: 'filePdf',
@@ -44,6 +44,6 @@ const styles = StyleSheet.create({
     ...FILE_BADGE_SHAPE,
     alignItems: 'center',
     justifyContent: 'flex-end',
-    paddingBottom: spacing.sm,
+    paddingBottom: 7,
   },
 });

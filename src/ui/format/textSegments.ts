@@ -49,7 +49,11 @@ export function findCharacterBoundary(text: string, offset: number): number {
   return boundary;
 }
 
+export function hasRightToLeftText(text: string): boolean {
+  return RIGHT_TO_LEFT_PATTERN.test(text);
+}
+
 /** The first letter decides, as in Unicode's bidirectional algorithm. */
 export function isRightToLeft(text: string): boolean {
-  return RIGHT_TO_LEFT_PATTERN.test(LETTER_PATTERN.exec(text)?.[0] ?? '');
+  return hasRightToLeftText(LETTER_PATTERN.exec(text)?.[0] ?? '');
 }

@@ -1,7 +1,7 @@
 import Svg, { G, Rect } from 'react-native-svg';
 
 import { useTheme } from '../theme';
-import { PageShape, TextBars, type Bar } from './shapes';
+import { PageShape, RoundedBars, type Bar } from './shapes';
 
 const LIGHT_PALETTE = { page: '#FFFFFF', backPage: '#DFE5FC', outline: '#10246B', text: '#CBD2E8' };
 const DARK_PALETTE = { page: '#1D2027', backPage: '#232F5C', outline: '#B4C4FF', text: '#4A5370' };
@@ -37,8 +37,8 @@ export function EmptyStateIllustration() {
           foldFill={palette.backPage}
           stroke={palette.outline}
         />
-        <TextBars bars={[[14, 20, 36]]} height={8} fill={colors.primary} />
-        <TextBars bars={TEXT_BARS} height={6} fill={palette.text} />
+        <RoundedBars bars={[[14, 20, 36]]} height={8} fill={colors.primary} />
+        <RoundedBars bars={TEXT_BARS} height={6} fill={palette.text} />
       </G>
     </Svg>
   );

@@ -1,8 +1,8 @@
 import { View, type StyleProp, type ViewStyle } from 'react-native';
-import Svg, { G, Path, Rect } from 'react-native-svg';
+import Svg, { G, Path } from 'react-native-svg';
 
 import { createThemedStyles, radii, useTheme } from '../theme';
-import { OUTLINE_PROPS, PageShape, TextBars, type Bar } from './shapes';
+import { OUTLINE_PROPS, PageShape, RoundedBars, type Bar } from './shapes';
 
 const LIGHT_PALETTE = {
   page: '#FFFFFF',
@@ -26,6 +26,7 @@ const DARK_PALETTE: typeof LIGHT_PALETTE = {
 
 const CELL_X_OFFSETS = [14, 49, 84];
 const CELL_Y_OFFSETS = [44, 64, 84, 104, 124, 144];
+const CELL_BARS = CELL_Y_OFFSETS.flatMap((y) => CELL_X_OFFSETS.map((x): Bar => [x, y, 30]));
 const TEXT_BARS: Bar[] = [
   [20, 58, 34],
   [60, 58, 52],
@@ -76,13 +77,9 @@ function SpreadsheetLayer({ palette }: LayerProps) {
         foldFill={palette.fold}
         stroke={palette.outline}
       />
-      <TextBars bars={[[14, 20, 44]]} height={10} fill="#17693E" />
-      {CELL_Y_OFFSETS.flatMap((y) =>
-        CELL_X_OFFSETS.map((x) => (
-          <Rect key={`${x},${y}`} x={x} y={y} width={30} height={14} rx={3} fill={palette.cell} />
-        )),
-      )}
-      <Rect x={14} y={84} width={30} height={14} rx={3} fill={palette.highlight} />
+      <RoundedBars bars={[[14, 20, 44]]} height={10} fill="#17693E" />
+      <RoundedBars bars={CELL_BARS} height={14} radius={3} fill={palette.cell} />
+      <RoundedBars bars={[[14, 84, 30]]} height={14} radius={3} fill={palette.highlight} />
     </G>
   );
 }
@@ -98,9 +95,9 @@ function ChartLayer({ palette }: LayerProps) {
         foldFill="#FDE9D8"
         stroke={palette.outline}
       />
-      <Rect x={42} y={118} width={18} height={36} rx={4} fill="#FDE9D8" />
-      <Rect x={66} y={100} width={18} height={54} rx={4} fill="#F8C49B" />
-      <Rect x={90} y={80} width={18} height={74} rx={4} fill="#E8843C" />
+      <RoundedBars bars={[[42, 118, 18]]} height={36} radius={4} fill="#FDE9D8" />
+      <RoundedBars bars={[[66, 100, 18]]} height={54} radius={4} fill="#F8C49B" />
+      <RoundedBars bars={[[90, 80, 18]]} height={74} radius={4} fill="#E8843C" />
     </G>
   );
 }
@@ -116,11 +113,11 @@ function DocumentLayer({ palette }: LayerProps) {
         foldFill={palette.fold}
         stroke={palette.outline}
       />
-      <TextBars bars={[[20, 26, 74]]} height={12} fill="#24409A" />
-      <TextBars bars={TEXT_BARS} height={7} fill={palette.text} />
+      <RoundedBars bars={[[20, 26, 74]]} height={12} fill="#24409A" />
+      <RoundedBars bars={TEXT_BARS} height={7} fill={palette.text} />
       <Path d="M50 71h58l-4 19H46ZM17 136h112l-7 30H10Z" fill={palette.highlight} />
-      <TextBars bars={[[55, 77, 44]]} height={7} fill="#10246B" />
-      <TextBars
+      <RoundedBars bars={[[55, 77, 44]]} height={7} fill="#10246B" />
+      <RoundedBars
         bars={[
           [23, 146, 38],
           [67, 146, 46],

@@ -27,18 +27,25 @@ export function PageShape({ width, height, foldSize, fill, foldFill, stroke }: P
 
 export type Bar = readonly [x: number, y: number, width: number];
 
-interface TextBarsProps {
+interface RoundedBarsProps {
   readonly bars: readonly Bar[];
   readonly height: number;
+  readonly radius?: number;
   readonly fill: string;
 }
 
-/** Rounded bars that represent words. */
-export function TextBars({ bars, height, fill }: TextBarsProps) {
+/** Rectangles of one height and color, which represent words, cells or chart columns. */
+export function RoundedBars({ bars, height, radius = height / 2, fill }: RoundedBarsProps) {
   return (
     <G fill={fill}>
       {bars.map(([x, y, width]) => (
-        <Rect key={`${x},${y}`} x={x} y={y} width={width} height={height} rx={height / 2} />
+        <Rect
+          key={`${x},${y}`}
+          transform={`translate(${x} ${y})`}
+          width={width}
+          height={height}
+          rx={radius}
+        />
       ))}
     </G>
   );

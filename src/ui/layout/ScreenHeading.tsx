@@ -23,5 +23,10 @@ export function ScreenHeading({ title, subtitle }: ScreenHeadingProps) {
 }
 
 const styles = StyleSheet.create({
-  heading: { gap: spacing.xs, paddingTop: spacing.xl, paddingHorizontal: gutters.heading },
+  heading: {
+    gap: spacing.xs,
+    paddingTop: spacing.xl,
+    paddingBottom: spacing.xs,
+    paddingHorizontal: gutters.heading,
+  },
 });

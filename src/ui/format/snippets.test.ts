@@ -1,0 +1,54 @@
+import { formatSnippet, trimLeadingContext, type SnippetContent } from './snippets';
+
+/** Highlights each "deposit" in `text`. */
+function buildSnippet(text: string, overrides: Partial<SnippetContent> = {}): SnippetContent {
+  const highlights = [...text.matchAll(/deposit/g)].map((match) => ({
+    start: match.index,
+    end: match.index + match[0].length,
+  }));
+  return { text, highlights, isStartClipped: false, isEndClipped: false, ...overrides };
+}
+
+function listHighlightedTexts({ text, highlights }: ReturnType<typeof formatSnippet>): string[] {
+  return highlights.map(({ start, end }) => text.slice(start, end));
+}
+
+test('each clipped end gets an ellipsis', () => {
+  const snippet = buildSnippet(' a deposit of ', { isStartClipped: true, isEndClipped: true });
+
+  expect(formatSnippet(snippet).text).toBe('…a deposit of…');
+});
+
+test.each([
+  { text: 'a\n\ndeposit\n\fof', expected: 'a deposit of' },
+  { text: '\tMar 9\t\tdeposit\t600\nMar 11\t', expected: 'Mar 9 · deposit · 600 · Mar 11' },
+  { text: 'if (a) {\n\t\tdeposit();', expected: 'if (a) { deposit();' },
+])('whitespace collapses to "$expected"', ({ text, expected }) => {
+  expect(formatSnippet(buildSnippet(text)).text).toBe(expected);
+});
+
+test('highlights cover the same text after whitespace collapses', () => {
+  const snippet = buildSnippet('\n\n a\tdeposit\n\n\nb\t\tdeposit ', { isStartClipped: true });
+
+  expect(listHighlightedTexts(formatSnippet(snippet))).toEqual(['deposit', 'deposit']);
+});
+
+test.each([
+  { context: 'the tenant pays a ', expected: 'the tenant pays a deposit' },
+  {
+    context: 'before the keys are handed over, the tenant pays a security ',
+    expected: '…over, the tenant pays a security deposit',
+  },
+  { context: '金'.repeat(60), expected: `…${'金'.repeat(18)}deposit` },
+  { context: '😀'.repeat(30), expected: `…${'😀'.repeat(17)}deposit` },
+])('leading context is trimmed to "$expected"', ({ context, expected }) => {
+  const snippet = trimLeadingContext(buildSnippet(`${context}deposit`));
+
+  expect(formatSnippet(snippet).text).toBe(expected);
+});
+
+test('highlights cover the same text after leading context is trimmed', () => {
+  const snippet = trimLeadingContext(buildSnippet(`${'word '.repeat(12)}deposit and deposit`));
+
+  expect(listHighlightedTexts(snippet)).toEqual(['deposit', 'deposit']);
+});
