@@ -3,22 +3,24 @@ import { delimiter, join } from 'node:path';
 
 import { defineConfig } from '@playwright/test';
 
-const APP_PORT = process.env.APP_PORT ?? '8091';
+const environment: Partial<Record<string, string>> = process.env;
+
+const APP_PORT = environment.APP_PORT ?? '8091';
 const APP_URL = `http://localhost:${APP_PORT}`;
 const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 const SCREENSHOT_DIRECTORY = 'test/screenshots';
 
 /** Returns `undefined` to use the browser from `npx playwright install chromium`. */
 function findChromium(): string | undefined {
-  const candidatePaths = String(process.env.PATH)
+  const candidatePaths = (environment.PATH ?? '')
     .split(delimiter)
     .flatMap((directory) => CHROMIUM_NAMES.map((name) => join(directory, name)));
-  return process.env.CHROMIUM_PATH ?? candidatePaths.find((path) => existsSync(path));
+  return environment.CHROMIUM_PATH ?? candidatePaths.find((path) => existsSync(path));
 }
 
 export default defineConfig({
   fullyParallel: true,
-  forbidOnly: Boolean(process.env.CI),
+  forbidOnly: Boolean(environment.CI),
   reporter: 'list',
   // The first page load waits for Metro to build the bundle.
   timeout: 240_000,
@@ -44,7 +46,7 @@ export default defineConfig({
   webServer: {
     command: `npm run dev -- --port ${APP_PORT}`,
     url: APP_URL,
-    reuseExistingServer: !process.env.CI,
+    reuseExistingServer: !environment.CI,
     timeout: 120_000,
   },
 });
