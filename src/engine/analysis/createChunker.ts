@@ -7,13 +7,11 @@
  */
 
 import type { TextSection } from '../extraction/Format';
+import { createBoundaryStage, type ChunkWithBody } from './createBoundaryStage';
 import { createTextSplitter } from './createTextSplitter';
 import { foldText, type FoldedText } from './foldText';
-import { listEdgeTerms, LOOKAHEAD_LENGTH, toIndexForm } from './indexForm';
+import { LOOKAHEAD_LENGTH, toIndexForm } from './indexForm';
 import type { AnalyzedChunk, TextChunk } from './TextChunk';
-
-/** The largest token gap of a proximity query, and one term. */
-export const BOUNDARY_TOKEN_COUNT = 51;
 
 /** A chunk is returned once the tokens after it are known, so either method can return none. */
 export interface Chunker {
@@ -26,11 +24,6 @@ interface FoldedChunk {
   readonly foldedText: FoldedText;
 }
 
-type ChunkWithBody = Omit<AnalyzedChunk, 'boundary'>;
-
-/** A step that holds items back until it has seen enough of the following ones. */
-type Stage<Input, Output> = (inputs: readonly Input[], isDocumentEnd: boolean) => Output[];
-
 export function createChunker(): Chunker {
   const splitter = createTextSplitter();
   const addBodies = createBodyStage();
@@ -41,11 +34,12 @@ export function createChunker(): Chunker {
   };
 }
 
-function createBodyStage(): Stage<TextChunk, ChunkWithBody> {
+/** Returns a function that holds each chunk back until the text that ends its last term is known. */
+function createBodyStage() {
   const queue: FoldedChunk[] = [];
   let precedingText = '';
 
-  return (chunks, isDocumentEnd) => {
+  return (chunks: readonly TextChunk[], isDocumentEnd: boolean): ChunkWithBody[] => {
     for (const chunk of chunks) {
       queue.push({ chunk, foldedText: foldText(chunk.text) });
     }
@@ -84,47 +78,4 @@ function splitsWord(leftText: string, rightText: string): boolean {
 function listFoldedCharacters({ text, replacements }: FoldedText): string {
   const foldedClusters = new Set(replacements.map(({ start, end }) => text.slice(start, end)));
   return [...foldedClusters].join('');
-}
-
-interface OpenBoundary {
-  readonly chunk: ChunkWithBody;
-  readonly terms: string[];
-  missingTermCount: number;
-}
-
-function createBoundaryStage(): Stage<ChunkWithBody, AnalyzedChunk> {
-  const queue: OpenBoundary[] = [];
-  let incompleteBoundaries: OpenBoundary[] = [];
-
-  function extendBoundaries(body: string): void {
-    const firstTerms = listEdgeTerms(body, 'start', BOUNDARY_TOKEN_COUNT);
-    for (const boundary of incompleteBoundaries) {
-      const terms = firstTerms.slice(0, boundary.missingTermCount);
-      boundary.terms.push(...terms);
-      boundary.missingTermCount -= terms.length;
-    }
-  }
-
-  return (chunks, isDocumentEnd) => {
-    for (const chunk of chunks) {
-      extendBoundaries(chunk.body);
-      const terms = listEdgeTerms(chunk.body, 'end', BOUNDARY_TOKEN_COUNT);
-      // No match starts in a chunk without tokens, so it needs no boundary.
-      const missingTermCount = terms.length > 0 ? BOUNDARY_TOKEN_COUNT : 0;
-      const boundary = { chunk, terms, missingTermCount };
-      queue.push(boundary);
-      incompleteBoundaries = [...incompleteBoundaries, boundary].filter(isIncomplete);
-    }
-    const incompleteIndex = isDocumentEnd ? -1 : queue.findIndex(isIncomplete);
-    return queue.splice(0, incompleteIndex < 0 ? queue.length : incompleteIndex).map(closeBoundary);
-  };
-}
-
-function isIncomplete(boundary: OpenBoundary): boolean {
-  return boundary.missingTermCount > 0;
-}
-
-function closeBoundary({ chunk, terms, missingTermCount }: OpenBoundary): AnalyzedChunk {
-  const hasFollowingTerms = missingTermCount < BOUNDARY_TOKEN_COUNT;
-  return { ...chunk, boundary: hasFollowingTerms ? terms.join(' ') : '' };
 }

@@ -10,10 +10,12 @@ const INVISIBLE = /[\p{Default_Ignorable_Code_Point}\p{Cf}\u0640\ufffe]/gu;
 /** Marks, half-width voicing marks, and the vowels and final consonants of decomposed Hangul. */
 const COMBINING = /[\p{M}\uff9e\uff9f\u1160-\u11ff]/u;
 
-const APOSTROPHE = /[‘’‚‛ʹʻʼʽ´′׳՚]/g;
+const APOSTROPHE = /[‘’‚‛ʹʻʼʽ´\u1ffd′׳՚]/g;
 const DASH = /[\p{Pd}−⁃]/gu;
+
+export const SUPERSCRIPT_DIGITS = '⁰¹²³⁴⁵⁶⁷⁸⁹';
 /** These annotate a word. Their compatibility forms would become a part of it. */
-const SUPERSCRIPT_SYMBOL = /^[⁰¹²³⁴-⁹™℠]/;
+const SUPERSCRIPT_SYMBOL = new RegExp(`^[${SUPERSCRIPT_DIGITS}™℠]`);
 /** Circled letters spell a word, and a subscript is a part of one, as in `H₂O`. */
 const STANDALONE_SYMBOL = /^(?![\p{Alphabetic}₀-₉])[\p{S}\p{No}]/u;
 

@@ -20,7 +20,7 @@ export interface FoldedText {
 export const STABLE_WORD_RANGES =
   '\\u0410-\\u044f\\u03b1-\\u03c1\\u03c3-\\u03c9\\u05d0-\\u05ea\\u0627-\\u063a\\u0641-\\u064a\\u0904-\\u0939';
 /** Frequent Han, kana, Hangul and Thai characters that fold to themselves. */
-const STABLE_UNSPACED_RANGES =
+export const STABLE_UNSPACED_RANGES =
   '\\u4e00-\\u9fa5\\u3041-\\u3096\\u30a1-\\u30fa\\uac00-\\ud7a3\\u0e01-\\u0e30\\u0e40-\\u0e46';
 
 /** Hermes scans with a regular expression many times faster than with a loop. */

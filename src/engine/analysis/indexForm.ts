@@ -11,17 +11,24 @@ import {
   getClassAt,
   getClassBefore,
   getNextOffset,
+  getPreviousOffset,
   isWrappingLineBreak,
   skipClass,
 } from './characterClasses';
-import { foldCase, isAscii, STABLE_WORD_RANGES } from './foldText';
+import { foldCase, isAscii, STABLE_UNSPACED_RANGES, STABLE_WORD_RANGES } from './foldText';
 
 /** The code units after a text that can complete its last bigram: a line break and a character. */
 export const LOOKAHEAD_LENGTH = 3;
 
-const UNCLASSIFIED_RUN = new RegExp(`[^\\x00-\\x7f${STABLE_WORD_RANGES}]+`, 'g');
-const TERM = /[a-zA-Z0-9\u0080-\uffff]+/g;
-const TYPICAL_TERM_LENGTH = 7;
+/** A run of frequent unspaced characters, or any other character that may need rewriting. */
+const UNSPACED_RUN_OR_CHARACTER = new RegExp(
+  `[^\\x00-\\x7f${STABLE_WORD_RANGES}]` +
+    `(?:[\\udc00-\\udfff]|(?<=[${STABLE_UNSPACED_RANGES}])[${STABLE_UNSPACED_RANGES}]+)?`,
+  'g',
+);
+
+export const TERM_CHARACTERS = 'a-zA-Z0-9\\u0080-\\uffff';
+const TERM = new RegExp(`[${TERM_CHARACTERS}]+`, 'g');
 
 /** Returns the tokens that start in `text`, in index form. All three texts are folded. */
 export function toIndexForm(text: string, precedingText: string, followingText: string): string {
@@ -32,33 +39,23 @@ export function toIndexForm(text: string, precedingText: string, followingText: 
   }
   const lowercaseText = foldCase(ownText);
   const extendedText = lowercaseText + followingText;
-  return lowercaseText.replace(UNCLASSIFIED_RUN, (run, start: number) =>
-    rewriteRun(extendedText, start, start + run.length),
-  );
+  return lowercaseText.replace(UNSPACED_RUN_OR_CHARACTER, (match, start: number) => {
+    const characterClass = getClassAt(match, 0);
+    if (characterClass === 'unspaced') {
+      return rewriteUnspacedRun(extendedText, start, start + match.length);
+    }
+    return characterClass === 'word' ? match : ' ';
+  });
 }
 
-function rewriteRun(text: string, start: number, end: number): string {
-  const parts: string[] = [];
-  let word = '';
-  for (let offset = start; offset < end;) {
-    const nextOffset = getNextOffset(text, offset);
-    const characterClass = getClassAt(text, offset);
-    if (characterClass === 'word') {
-      word += text.slice(offset, nextOffset);
-    } else {
-      // The first and the last part join the adjacent text, so they stay even when empty.
-      if (word !== '' || parts.length === 0) {
-        parts.push(word);
-        word = '';
-      }
-      if (characterClass === 'unspaced') {
-        parts.push(getUnspacedTerm(text, offset, nextOffset));
-      }
-    }
-    offset = nextOffset;
+/** Only the run's last character can be a surrogate pair. */
+function rewriteUnspacedRun(text: string, start: number, end: number): string {
+  const lastOffset = getPreviousOffset(text, end);
+  let terms = ' ';
+  for (let offset = start; offset < lastOffset; offset += 1) {
+    terms += text.slice(offset, offset + 2) + ' ';
   }
-  parts.push(word);
-  return parts.join(' ');
+  return terms + getUnspacedTerm(text, lastOffset, end) + ' ';
 }
 
 function getUnspacedTerm(text: string, start: number, end: number): string {
@@ -73,21 +70,4 @@ function getUnspacedTerm(text: string, start: number, end: number): string {
 
 export function listTerms(indexForm: string): string[] {
   return indexForm.match(TERM) ?? [];
-}
-
-/** Returns up to `maxCount` terms from one end of `indexForm`, without splitting all of it. */
-export function listEdgeTerms(
-  indexForm: string,
-  edge: 'start' | 'end',
-  maxCount: number,
-): string[] {
-  for (let length = (maxCount + 1) * TYPICAL_TERM_LENGTH; ; length *= 2) {
-    const terms = listTerms(
-      edge === 'start' ? indexForm.slice(0, length) : indexForm.slice(-length),
-    );
-    // The slice can cut its innermost term, so that one does not count.
-    if (terms.length > maxCount || length >= indexForm.length) {
-      return edge === 'start' ? terms.slice(0, maxCount) : terms.slice(-maxCount);
-    }
-  }
 }

@@ -6,7 +6,7 @@
  *     operand = "NOT" operand | "(" or ")" | word | quoted
  */
 
-import { parsePhrase } from './parsePhrase';
+import { parseLexeme } from './parseLexeme';
 import { QueryError, type QueryErrorCode } from './QueryError';
 import type { QueryNode } from './QueryNode';
 import { MAX_NESTING_DEPTH } from './SearchQuery';
@@ -24,7 +24,7 @@ interface Cursor {
 
 export function parseLogicalQuery(text: string, caseSensitive: boolean): QueryNode | null {
   const lexemes = splitQuery(text, 'logical').flatMap((lexeme) =>
-    parseLexeme(lexeme, caseSensitive),
+    attachNode(lexeme, caseSensitive),
   );
   if (lexemes.length === 0) {
     return null;
@@ -39,15 +39,14 @@ export function parseLogicalQuery(text: string, caseSensitive: boolean): QueryNo
 }
 
 /** Drops a lexeme without searchable text, such as `""`. */
-function parseLexeme(lexeme: Lexeme, caseSensitive: boolean): ParsedLexeme[] {
+function attachNode(lexeme: Lexeme, caseSensitive: boolean): ParsedLexeme[] {
   if (lexeme.kind === 'unclosedQuote') {
     throw createError('missing-closing-quote', lexeme);
   }
   if (lexeme.kind !== 'word' && lexeme.kind !== 'quoted') {
     return [lexeme];
   }
-  const isQuoted = lexeme.kind === 'quoted';
-  const node = parsePhrase(lexeme.text, { caseSensitive, isQuoted });
+  const node = parseLexeme(lexeme, caseSensitive);
   return node ? [{ ...lexeme, node }] : [];
 }
 

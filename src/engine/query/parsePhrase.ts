@@ -3,12 +3,11 @@ import { foldCase, foldText } from '../analysis/foldText';
 import type { Gap, PhraseNode, Segment } from './QueryNode';
 import { replaceQuotesWithSpaces } from './splitQuery';
 
-const MIN_INSIDE_NAME_LENGTH = 3;
+export const MIN_INSIDE_NAME_LENGTH = 3;
 
 /** Replaces a prefix's `*`, which elsewhere is a symbol. Folding removes it from all other text. */
 const PREFIX_MARKER = '\u2062';
 
-const TOKEN_CHARACTER = /[\p{L}\p{Nd}]/u;
 const WORD_ENDING = /[*\p{Terminal_Punctuation}]+$/u;
 const ENDS_IN_LETTER = /[\p{L}\p{M}]$/u;
 const STARTS_WITH_LETTER = /^\p{L}/u;
@@ -38,7 +37,7 @@ export function parsePhrase(text: string, options: PhraseOptions): PhraseNode | 
 
 /** Drops sentence punctuation and marks a prefix. A word of symbols stays as it is. */
 function rewriteWordEnding(word: string): string {
-  return TOKEN_CHARACTER.test(word)
+  return skipClass(word, 0, 'separator') < word.length
     ? word.replace(WORD_ENDING, (ending) => (ending.startsWith('*') ? PREFIX_MARKER : ''))
     : word;
 }
@@ -63,8 +62,10 @@ function parseSegments(text: string, firstOffset: number): Segment[] {
 
 function parseGap(text: string, start: number, end: number): Gap {
   const gapText = text.slice(start, end).replaceAll(PREFIX_MARKER, '');
+  // Where the script changes inside a word, as in `2024年`, many writers put a space.
+  const isScriptChange = gapText === '' && start > 0 && end < text.length;
   return {
-    symbolRuns: gapText.split(' '),
+    symbolRuns: isScriptChange ? ['', ''] : gapText.split(' '),
     isOptionalHyphen:
       gapText === '-' &&
       ENDS_IN_LETTER.test(text.slice(0, start)) &&

@@ -1,4 +1,5 @@
 import { foldText } from '../analysis/foldText';
+import { parseLexeme } from './parseLexeme';
 import { parseLogicalQuery } from './parseLogicalQuery';
 import { parsePhrase } from './parsePhrase';
 import { QueryError } from './QueryError';
@@ -10,8 +11,7 @@ export interface WordQuery extends SearchQuery {
   readonly syntax: Exclude<QuerySyntax, 'regex' | 'grep'>;
 }
 
-/** A tilde after a digit is a range, as in `3~5`. */
-const TOKEN_GAP_SUFFIX = /(?<!\d)[~～〜]\s*([-+.,\d０-９]*)\s*$/;
+const TOKEN_GAP_SUFFIX = /[~～〜]\s*([-+.,\d０-９]*)\s*$/;
 
 /** The database port accepts neither NUL nor a lone surrogate. */
 const UNSTORABLE_CHARACTER = /[\0\p{Surrogate}]/gu;
@@ -33,10 +33,13 @@ export function parseQuery(query: WordQuery): QueryNode | null {
 }
 
 function parseSimpleQuery(text: string, caseSensitive: boolean): QueryNode | null {
-  const operands = parseWords(text, caseSensitive);
+  const operands = splitQuery(text, 'simple').flatMap(
+    (lexeme) => parseLexeme(lexeme, caseSensitive) ?? [],
+  );
   const suffix = TOKEN_GAP_SUFFIX.exec(text);
-  // A query of one word, such as `PROGRA~1`, is that word.
-  if (suffix && operands.length > 1 && isValidTokenGap(parseTokenGap(suffix))) {
+  // The tilde is text in a query of one word, such as `PROGRA~1`, and in a range, such as `3~5`.
+  const isOperator = suffix && operands.length > 1 && !/\d/.test(text.charAt(suffix.index - 1));
+  if (isOperator && isValidTokenGap(parseTokenGap(suffix))) {
     return parseProximityTerms(text.slice(0, suffix.index), parseTokenGap(suffix), caseSensitive);
   }
   return operands.length > 0 ? { kind: 'and', operands } : null;

@@ -38,6 +38,9 @@ export interface CompiledQuery {
     signal?: AbortSignal,
   ): Promise<(HitBatch | null)[]>;
 
+  /** Returns the number of a content's hits, or `null` if that takes reading its text. */
+  lookUpHitCount?(contentId: number): Promise<number | null>;
+
   /** Yields all hits of a content in order, whether or not its file is a result. */
   readHits(contentId: number, signal?: AbortSignal): AsyncIterable<HitBatch>;
 }

@@ -73,8 +73,13 @@ export function createSearchEngine(database: Database): SearchEngine {
 
     async countHits(contentId, query, signal) {
       throwIfAborted(signal);
+      const compiledQuery = compileQuery(query);
+      const knownHitCount = await compiledQuery.lookUpHitCount?.(contentId);
+      if (typeof knownHitCount === 'number') {
+        return knownHitCount;
+      }
       let hitCount = 0;
-      for await (const batch of compileQuery(query).readHits(contentId, signal)) {
+      for await (const batch of compiledQuery.readHits(contentId, signal)) {
         hitCount += batch.hits.length;
       }
       return hitCount;

@@ -7,6 +7,7 @@ import { throwIfAborted } from '../../scheduling';
 import { createLeafMatchTable } from '../../storage/search/createLeafMatchTable';
 import type { ResultWriter } from '../../storage/search/ResultWriter';
 import type { CompiledQuery } from '../CompiledQuery';
+import { createHitCountLookup } from './createHitCountLookup';
 import { mergeHits } from './createHitMerger';
 import { matchName } from './matchLeaves';
 import { planQuery, type QueryPlan } from './planQuery';
@@ -27,6 +28,7 @@ export function compileWordQuery(database: Database, query: WordQuery): Compiled
     findNameHits: (name) =>
       mergeHits([matchName({ leaves: plan.positiveLeaves, caseSensitive }, name)]),
     readFirstHits: (locations, signal) => readFirstWordHits(database, plan, locations, signal),
+    lookUpHitCount: createHitCountLookup(database, plan),
     readHits: (contentId, signal) => readWordHits(database, plan, contentId, signal),
   };
 }

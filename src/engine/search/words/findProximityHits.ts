@@ -41,7 +41,12 @@ export function findProximityHits(
 ): ProximityHits {
   const occurrences = node.phrases
     .flatMap((phrase, phraseIndex) =>
-      findOccurrences(text, phrase).map((occurrence) => ({ ...occurrence, phraseIndex })),
+      findOccurrences(text, phrase).map(({ start, end, anchorOffset }) => ({
+        start,
+        end,
+        anchorOffset,
+        phraseIndex,
+      })),
     )
     .filter(({ anchorOffset }) => anchorOffset >= range.start)
     .sort((left, right) => left.anchorOffset - right.anchorOffset || right.end - left.end);

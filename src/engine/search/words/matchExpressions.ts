@@ -5,7 +5,7 @@
  * only token characters and are quoted, so no query text is read as FTS5 syntax.
  */
 
-import { BOUNDARY_TOKEN_COUNT } from '../../analysis/createChunker';
+import { BOUNDARY_TOKEN_COUNT } from '../../analysis/createBoundaryStage';
 import { foldCase } from '../../analysis/foldText';
 import { listTerms, toIndexForm } from '../../analysis/indexForm';
 import {
@@ -31,6 +31,8 @@ export interface Term {
 export interface MatchExpression {
   /** `null` if the index cannot narrow the chunks, as for a word of symbols. */
   readonly text: string | null;
+  /** A match can be anchored in any chunk of a file that has a matching row. */
+  readonly selectsWholeFiles?: boolean;
   /** Every file with a matching row has a match, letter case aside. */
   readonly isExact: boolean;
 }
@@ -84,8 +86,9 @@ function buildPhraseExpression(phrase: PhraseNode): MatchExpression {
 
 function buildProximityExpression(node: ProximityNode): MatchExpression {
   const { phrases, maxTokenGap } = node;
-  if (phrases.some((phrase) => phrase.segments.length === 0)) {
-    return { text: null, isExact: false };
+  const phraseExpressions = phrases.flatMap((phrase) => buildPhraseExpression(phrase).text ?? []);
+  if (phraseExpressions.length < phrases.length) {
+    return { text: phraseExpressions[0] ?? null, selectsWholeFiles: true, isExact: false };
   }
   const [longest = 0, secondLongest = 0] = phrases.map(countPhraseTokens).sort((a, b) => b - a);
   const spellingsByPhrase = phrases.map(listSpellings);
@@ -96,8 +99,7 @@ function buildProximityExpression(node: ProximityNode): MatchExpression {
     countsKoreanWords(node)
   ) {
     // Any of the phrases can be the first of a match.
-    const text = phrases.map((phrase) => buildPhraseExpression(phrase).text).join(' OR ');
-    return { text, isExact: false };
+    return { text: phraseExpressions.join(' OR '), isExact: false };
   }
 
   // NEAR lets one token satisfy two phrases, and measures from the end of a nested phrase.

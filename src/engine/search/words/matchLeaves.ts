@@ -92,12 +92,22 @@ function canCrossStart(text: string, range: TextRange, phrase: PhraseNode): bool
 
 /** Whether an occurrence that is anchored up to `maxAnchorOffset` can reach the end of `text`. */
 function canCrossEnd(text: string, maxAnchorOffset: number, phrase: PhraseNode): boolean {
+  if (maxAnchorOffset >= text.length) {
+    return true;
+  }
   const anchor = getAnchor(phrase);
   const anchorOffset =
     phrase.segments.length === 0
       ? text.indexOf(anchor.charAt(0), findLastSymbols(text, phrase.leadingGap.symbolRuns))
-      : text.indexOf(anchor, findLastTokens(text, countPhraseTokens(phrase)));
+      : text.indexOf(anchor, findLastTokens(text, countUndecidedTokens(text, phrase)));
   return anchorOffset >= 0 && anchorOffset <= maxAnchorOffset;
+}
+
+/** Returns how many tokens at the end of `text` can start an occurrence that is not complete in it. */
+function countUndecidedTokens(text: string, phrase: PhraseNode): number {
+  const hasTrailingSymbols = phrase.segments.at(-1)?.gapAfter.symbolRuns.join('') !== '';
+  const isLastTokenOpen = hasTrailingSymbols || getClassBefore(text, text.length) === 'word';
+  return countPhraseTokens(phrase) - (isLastTokenOpen ? 0 : 1);
 }
 
 /** Returns the offset at which the last `tokenCount` tokens start. */

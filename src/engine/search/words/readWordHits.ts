@@ -8,6 +8,9 @@ import { createHitMerger, mergeHits } from './createHitMerger';
 import type { QueryPlan } from './planQuery';
 import { hasHits, MAX_CHUNKS_PER_READ, scanChunks, type ScannedChunk } from './scanChunks';
 
+/** Enough for a list of snippets, whose reader stops early. */
+const FIRST_READ_CHUNK_COUNT = 24;
+
 /** Implements `CompiledQuery.readHits`. It reads only the chunks in which a match can be anchored. */
 export async function* readWordHits(
   database: Database,
@@ -21,8 +24,12 @@ export async function* readWordHits(
   const merger = createHitMerger();
   let chunks: HitBatch['chunks'] = [];
 
-  while (chunkIds.length > 0) {
-    const batchChunkIds = chunkIds.splice(0, MAX_CHUNKS_PER_READ);
+  for (
+    let chunkCount = FIRST_READ_CHUNK_COUNT;
+    chunkIds.length > 0;
+    chunkCount = MAX_CHUNKS_PER_READ
+  ) {
+    const batchChunkIds = chunkIds.splice(0, chunkCount);
     for (const { chunk, hitsByLeaf } of await scanChunks(
       database,
       matcher,
@@ -66,7 +73,8 @@ export async function readFirstWordHits(
   }));
 
   let openScans = scans;
-  for (let chunkCount = 1; openScans.length > 0; chunkCount += 1) {
+  for (let round = 0; openScans.length > 0; round += 1) {
+    const chunkCount = Math.max(round, 1);
     const chunkIds = openScans.flatMap(({ contentId, nextSequence }) =>
       Array.from({ length: chunkCount }, (_id, index) =>
         getChunkId(contentId, nextSequence + index),

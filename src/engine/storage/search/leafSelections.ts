@@ -7,22 +7,20 @@ import { embedSql, selectRows, sql, uniteSelections, type SqlFragment } from './
 
 const SEQUENCE_BITS = embedSql(CHUNK_SEQUENCE_BITS);
 
-/** Counting the instances of a word in more chunks than this would delay the first page. */
-const MAX_COUNTED_CHUNK_COUNT = 3000;
-
 /** The columns of `leaf_matches` that the selections of files return, in order. */
 export const LEAF_MATCH_COLUMNS = embedSql(`file_id, content_id, is_confirmed, matched_name,
   text_length, frequency, hit_count, first_chunk_id, candidate_chunk_ids`);
 
-/** Removes `countedTerms` from the selectors of frequent words, which then rank by their chunks. */
+/** Removes `countedTerms` from the selectors of words that are in more than `maxChunkCount` chunks. */
 export async function limitCountedTerms(
   database: Database,
   selectors: readonly LeafSelector[],
+  maxChunkCount: number,
 ): Promise<readonly LeafSelector[]> {
   const selections = selectors.flatMap((selector, leafIndex) =>
     selector.countedTerms
       ? sql`SELECT ${leafIndex} AS leafIndex FROM (${selectChunkIds(selector)})
-          LIMIT 1 OFFSET ${MAX_COUNTED_CHUNK_COUNT}`
+          LIMIT 1 OFFSET ${maxChunkCount}`
       : [],
   );
   if (selections.length === 0) {
@@ -82,6 +80,22 @@ export async function listCandidateChunkIds(
   return parseChunkIds(row?.chunkIds ?? null);
 }
 
+/** Sums the instances of the selectors' `countedTerms`, by the ID of each searchable content. */
+export async function countTermInstances(
+  database: Database,
+  selectors: readonly LeafSelector[],
+): Promise<Partial<Record<number, number>>> {
+  const [row] = await selectRows<{ counts: string }>(
+    database,
+    sql`SELECT json_group_object(content_id, hit_count) AS counts FROM (
+      SELECT content_id, sum(hit_count) AS hit_count
+      FROM (${uniteSelections(selectors.map(selectContentFrequencies))})
+      CROSS JOIN files USING (content_id)
+      GROUP BY content_id)`,
+  );
+  return JSON.parse(row?.counts ?? '{}') as Record<number, number>;
+}
+
 /** Parses a JSON array of chunk IDs, and sorts it. */
 export function parseChunkIds(json: string | null): number[] {
   return (JSON.parse(json ?? '[]') as number[]).sort((left, right) => left - right);
@@ -104,7 +118,16 @@ function selectContentFrequencies(selector: LeafSelector): SqlFragment {
     GROUP BY 1`;
 }
 
-function selectChunkIds({ matchExpression, textFilter }: LeafSelector): SqlFragment {
+function selectChunkIds({
+  matchExpression,
+  selectsWholeFiles,
+  textFilter,
+}: LeafSelector): SqlFragment {
+  if (selectsWholeFiles) {
+    return sql`
+      SELECT id FROM chunks WHERE id >> ${SEQUENCE_BITS} IN (
+        SELECT rowid >> ${SEQUENCE_BITS} FROM chunk_index WHERE chunk_index MATCH ${matchExpression})`;
+  }
   const condition = textFilter
     ? sql`(coalesce(folded_characters GLOB ${textFilter.foldedCharactersGlob}, TRUE)
         OR text GLOB ${textFilter.textGlob})`
