@@ -54,6 +54,7 @@ function useEntryCount(directoryPath: string): number | null {
   const { data: entryCounts } = useQuery({
     queryKey: [STORAGE_QUERY_SCOPE, 'entryCount', directoryPath],
     queryFn: () => fileSystem.countDirectoryEntries([directoryPath]),
+    staleTime: 0,
   });
   return entryCounts?.[0] ?? null;
 }

@@ -1,0 +1,159 @@
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { rmSync } from 'node:fs';
+
+import { pressButton } from '../support/appSteps';
+import {
+  chooseFileAction,
+  openDirectories,
+  openExplorer,
+  selectAllFiles,
+} from '../support/explorerSteps';
+import { launchApp, pressSystemBack } from '../support/launchApp';
+import { readFileTree } from '../support/readFileTree';
+import { waitUntil } from '../support/waitUntil';
+
+const FILES = { 'a.txt': 'apple', 'b.txt': 'banana' };
+const ARCHIVED_FILES = { 'Archive/a.txt': 'old apple', 'Archive/b.txt': 'old banana' };
+
+test('Delete asks with a count, and then removes the files and their rows', async () => {
+  const { storage } = await launchApp({ files: FILES });
+  await openExplorer();
+  await selectAllFiles('a.txt');
+
+  await pressButton('Delete');
+  await screen.findByText('Delete 2 files?');
+  await pressButton('Delete 2 files');
+
+  expect(await screen.findByText('This folder is empty')).toBeOnTheScreen();
+  expect(readFileTree(storage)).toEqual({});
+});
+
+test('cancelling the confirmation keeps the files and the selection', async () => {
+  const { storage } = await launchApp({ files: FILES });
+  await openExplorer();
+  await selectAllFiles('a.txt');
+
+  await pressButton('Delete');
+  await pressButton('Cancel');
+
+  expect(await screen.findByText('2 selected')).toBeOnTheScreen();
+  expect(readFileTree(storage)).toEqual(FILES);
+});
+
+test('system Back in the directory picker keeps the selection', async () => {
+  await launchApp({ files: FILES });
+  await openExplorer();
+  await selectAllFiles('a.txt');
+  await pressButton('Move');
+  await screen.findByText('Move 2 files to…');
+
+  await pressSystemBack();
+
+  expect(await screen.findByText('2 selected')).toBeOnTheScreen();
+});
+
+test('one answer settles all conflicts with “Do the same for the rest”', async () => {
+  const { storage } = await launchApp({ files: { ...FILES, ...ARCHIVED_FILES } });
+  await openExplorer();
+  await selectAllFiles('a.txt');
+  await pressButton('Move');
+  await screen.findByText('Move 2 files to…');
+  await openDirectories('Archive');
+  await pressButton('Move here');
+
+  await userEvent.press(await screen.findByRole('checkbox', { name: 'Do the same for the rest' }));
+  await pressButton('Keep both');
+
+  await screen.findByText('Moved 2 files to Archive');
+  expect(readFileTree(storage)).toEqual({
+    ...ARCHIVED_FILES,
+    'Archive/a (1).txt': 'apple',
+    'Archive/b (1).txt': 'banana',
+  });
+});
+
+test('a copy into the file’s own directory does not offer Replace', async () => {
+  await launchApp({ files: FILES });
+  await openExplorer();
+
+  await chooseFileAction('a.txt', 'Copy');
+  await pressButton('Copy here');
+
+  await screen.findByText('Keep both saves the new one as a (1).txt.');
+  expect(screen.queryByRole('button', { name: 'Replace' })).toBeNull();
+});
+
+test('the summary of a batch names the file that failed and the cause', async () => {
+  const { storage } = await launchApp({ files: FILES });
+  await openExplorer();
+  await selectAllFiles('a.txt');
+  rmSync(storage.resolvePath('a.txt'));
+
+  await pressButton('Delete');
+  await pressButton('Delete 2 files');
+
+  expect(await screen.findByLabelText('Couldn’t delete 1 file')).toHaveTextContent(
+    /Deleted 1 of 2 files.*a\.txtFile no longer exists/,
+  );
+});
+
+test('Stop ends a long batch after the current file', async () => {
+  let isStopPressed = false;
+  const { storage } = await launchApp({
+    files: FILES,
+    overrideServices: ({ fileSystem }) => ({
+      fileSystem: {
+        ...fileSystem,
+        deleteFile: (path) =>
+          waitUntil(() => isStopPressed).then(() => fileSystem.deleteFile(path)),
+      },
+    }),
+  });
+  await openExplorer();
+  await selectAllFiles('a.txt');
+  await pressButton('Delete');
+  await pressButton('Delete 2 files');
+
+  await pressButton('Stop');
+  isStopPressed = true;
+
+  await screen.findByText('Stopped. Deleted 1 of 2 files');
+  expect(readFileTree(storage)).toEqual({ 'b.txt': 'banana' });
+});
+
+test('Share passes the selected files that still exist', async () => {
+  const { storage, phone } = await launchApp({ files: { ...FILES, 'c.txt': 'cherry' } });
+  await openExplorer();
+  await selectAllFiles('a.txt');
+  rmSync(storage.resolvePath('b.txt'));
+
+  await pressButton('Share');
+
+  await waitFor(() =>
+    expect(phone.shareClient.store.getState().requests).toEqual([
+      { action: 'share', paths: ['a.txt', 'c.txt'].map(storage.resolvePath) },
+    ]),
+  );
+});
+
+test('Open externally says when no app can open the file', async () => {
+  const { phone } = await launchApp({ files: FILES });
+  phone.shareClient.store.setState({ errorCode: 'no-handler' });
+  await openExplorer();
+
+  await chooseFileAction('a.txt', 'Open externally');
+
+  expect(await screen.findByText('No app on this phone can open this file')).toBeOnTheScreen();
+});
+
+test('an action is blocked once access has been revoked', async () => {
+  const { phone } = await launchApp({ files: FILES });
+  await openExplorer();
+  await screen.findByText('a.txt');
+  await act(() => phone.device.store.setState({ isAccessGranted: false }));
+
+  await chooseFileAction('a.txt', 'Share');
+
+  await screen.findAllByText('File access is off');
+  expect(phone.shareClient.store.getState().requests).toEqual([]);
+});

@@ -1,0 +1,11 @@
+/** What a user does in the app, for browser tests and screenshot scenarios. */
+
+import type { Page } from '@playwright/test';
+
+export async function openTab(page: Page, name: string): Promise<void> {
+  await page.getByRole('tab', { name }).click();
+}
+
+export async function pressButton(page: Page, name: string | RegExp): Promise<void> {
+  await page.getByRole('button', { name, exact: true }).click();
+}
