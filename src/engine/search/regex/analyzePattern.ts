@@ -1,5 +1,6 @@
 /** Derives conditions that every non-empty match of a pattern satisfies. */
 
+import { MAX_GLOB_MATCH_LENGTH } from '../../storage/search/readChunkWindows';
 import {
   approximateSet,
   countCharacters,
@@ -29,9 +30,8 @@ const GAP = 'gap';
 /** One alternative form of a match, from its first character to its last. */
 type Expansion = readonly (CharacterSet | typeof GAP)[];
 
-/** Together, these two bound the comparisons per character of a search for the factors. */
+/** Bounds the comparisons per character of a search for the factors. */
 const MAX_EXPANSION_COUNT = 32;
-const MAX_FACTOR_LENGTH = 24;
 
 /** The set size at which a character no longer narrows a search. */
 const UNSELECTIVE_SET_SIZE = 100;
@@ -98,7 +98,7 @@ function selectFactor(expansion: Expansion): Factor {
   let run: CharacterSet[] = [];
   const runs = [run];
   for (const element of expansion) {
-    if (element === GAP || run.length === MAX_FACTOR_LENGTH) {
+    if (element === GAP || run.length === MAX_GLOB_MATCH_LENGTH) {
       run = [];
       runs.push(run);
     }

@@ -10,6 +10,8 @@ import { countCharacters, listCharacters, type CharacterSet } from './CharacterS
 
 export const MATCH_ALL_GLOB = '*';
 
+const LETTER_CASE_COUNT = 2;
+const MIN_SELECTIVE_LENGTH = 3;
 const MAX_ENUMERATED_SET_SIZE = 10;
 const MAX_GLOB_COUNT = 64;
 
@@ -23,15 +25,25 @@ export function buildTextGlobs(factors: readonly Factor[]): string[] {
 }
 
 function translateFactor(factor: Factor): string[] {
-  const firstSet = factor.find((set) => countCharacters(set) <= MAX_ENUMERATED_SET_SIZE);
+  const firstIndex = selectFirstIndex(factor);
+  const firstSet = factor[firstIndex];
   if (!firstSet) {
-    return [`*${factor.map(formatSet).join('')}*`];
+    return [MATCH_ALL_GLOB];
   }
   const suffix = factor
-    .slice(factor.indexOf(firstSet) + 1)
+    .slice(firstIndex + 1)
     .map(formatSet)
     .join('');
   return listCharacters(firstSet).map((character) => `*${formatCharacter(character)}${suffix}*`);
+}
+
+/** Each glob is one pass over the text, so `\d{4}-\d{2}` starts at its hyphen. */
+function selectFirstIndex(factor: Factor): number {
+  const sizes = factor.map(countCharacters);
+  const literalIndex = sizes.findIndex((size) => size <= LETTER_CASE_COUNT);
+  return literalIndex >= 0 && factor.length - literalIndex >= MIN_SELECTIVE_LENGTH
+    ? literalIndex
+    : sizes.findIndex((size) => size <= MAX_ENUMERATED_SET_SIZE);
 }
 
 function formatCharacter(character: string): string {

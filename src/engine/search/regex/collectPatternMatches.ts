@@ -83,8 +83,11 @@ async function findTextMatches(scan: Scan, pendingContents: QueuedContent[]): Pr
       Math.min(MAX_WINDOWS_PER_FILE, Math.floor(MAX_WINDOW_COUNT / batch.length)),
     );
     for (const [index, { content, queue }] of batch.entries()) {
-      const window = await findFirstMatchingWindow(scan, windowLists[index] ?? []);
+      const windows = windowLists[index] ?? [];
+      const window = await findFirstMatchingWindow(scan, windows);
       if (window) {
+        const readIds = windows.slice(windows.indexOf(window)).map(({ chunkId }) => chunkId);
+        scan.knownCandidateIds.set(content.contentId, readIds.concat(queue));
         matches.push({ file: content, firstSequence: window.sequence });
       } else if (queue.length > 0) {
         // It goes last, so that one large file cannot use up the time of all others.

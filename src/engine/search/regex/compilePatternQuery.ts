@@ -20,9 +20,10 @@ export function compilePatternQuery(
   timeoutMs = DEFAULT_TIMEOUT_MS,
 ): CompiledQuery {
   const pattern = compilePattern(query);
+  const knownCandidateIds = new Map<number, readonly number[]>();
 
   function startScan(signal: AbortSignal | undefined): Scan {
-    return { database, pattern, deadline: createDeadline(timeoutMs, signal) };
+    return { database, pattern, knownCandidateIds, deadline: createDeadline(timeoutMs, signal) };
   }
 
   return {

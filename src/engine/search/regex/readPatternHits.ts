@@ -66,7 +66,9 @@ export async function* readHits(scan: Scan, contentId: number): AsyncGenerator<H
 }
 
 async function* readCandidateWindows(scan: Scan, contentId: number): AsyncGenerator<ChunkWindow> {
-  const queue = queueAllChunks(contentId, await countChunks(scan.database, contentId));
+  const queue =
+    scan.knownCandidateIds.get(contentId)?.slice() ??
+    queueAllChunks(contentId, await countChunks(scan.database, contentId));
   while (queue.length > 0 && !(await scan.deadline.checkExpired())) {
     yield* (await readNextWindows(scan, [queue], MAX_WINDOW_COUNT)).flat();
   }

@@ -16,6 +16,8 @@ export interface Scan {
   readonly database: Database;
   readonly pattern: Pattern;
   readonly deadline: Deadline;
+  /** By content ID, the candidates from the first hit on. A content's text never changes. */
+  readonly knownCandidateIds: Map<number, readonly number[]>;
 }
 
 /** The IDs of one content's chunks that are yet to be read, ascending. */

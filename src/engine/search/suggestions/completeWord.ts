@@ -23,7 +23,7 @@ export async function completeWord(
 
   const terms = await listTermsByPrefix(database, termPrefix, maxCount * CANDIDATES_PER_COMPLETION);
   throwIfAborted(signal);
-  const completions = (await countTermFiles(database, terms)).slice(0, maxCount);
+  const completions = (await countTermFiles(database, terms, termPrefix)).slice(0, maxCount);
   throwIfAborted(signal);
   const spellings = await findSpellings(
     database,

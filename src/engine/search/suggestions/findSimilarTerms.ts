@@ -6,12 +6,15 @@
 import measureDistance from 'damerau-levenshtein';
 
 import type { Database } from '../../../ports/Database';
-import { classifyCodePoint } from '../../analysis/characterClasses';
+import { getClassAt } from '../../analysis/characterClasses';
 import { normalizeName } from '../../analysis/fileNames';
 import { yieldIfDue } from '../../scheduling';
 import { countTermFiles, listSimilarTerms } from '../../storage/search/vocabulary';
 
-const PREFIX_LENGTH = 2;
+/** The short prefix reads about ten times as many postings, so it is the second attempt. */
+const LONG_PREFIX_LENGTH = 2;
+const SHORT_PREFIX_LENGTH = 1;
+
 const MIN_LENGTH_FOR_TWO_EDITS = 6;
 const MAX_CANDIDATE_COUNT = 1000;
 const MAX_SIMILAR_TERM_COUNT = 10;
@@ -25,10 +28,20 @@ export async function findSimilarTerms(
   word: string,
   signal: AbortSignal | undefined,
 ): Promise<string[]> {
+  const terms = await findTermsByPrefix(database, word, LONG_PREFIX_LENGTH, signal);
+  return terms.length > 0 ? terms : findTermsByPrefix(database, word, SHORT_PREFIX_LENGTH, signal);
+}
+
+async function findTermsByPrefix(
+  database: Database,
+  word: string,
+  prefixLength: number,
+  signal: AbortSignal | undefined,
+): Promise<string[]> {
   const letters = Array.from(word);
   const maxDistance = letters.length < MIN_LENGTH_FOR_TWO_EDITS ? 1 : 2;
-  const prefix = letters.slice(0, PREFIX_LENGTH).join('');
-  const filter = { exactTerms: listPrefixEdits(letters), prefix, word, maxDistance };
+  const prefix = letters.slice(0, prefixLength).join('');
+  const filter = { exactTerms: listPrefixEdits(letters, prefixLength), prefix, word, maxDistance };
 
   const distances = new Map<string, number>();
   for (const term of await listSimilarTerms(database, filter, MAX_CANDIDATE_COUNT)) {
@@ -49,8 +62,8 @@ export async function findSimilarTerms(
 }
 
 /** Lists each deletion, transposition, substitution and insertion within the prefix. */
-function listPrefixEdits(letters: readonly string[]): string[] {
-  return letters.slice(0, PREFIX_LENGTH).flatMap((letter, index) => {
+function listPrefixEdits(letters: readonly string[], prefixLength: number): string[] {
+  return letters.slice(0, prefixLength).flatMap((letter, index) => {
     const head = letters.slice(0, index).join('');
     const nextLetter = letters[index + 1] ?? '';
     const tail = letters.slice(index + 2).join('');
@@ -66,7 +79,8 @@ function listPrefixEdits(letters: readonly string[]): string[] {
 function listAlphabet(letter: string): string[] {
   const firstCodePoint = Math.max(0, (letter.codePointAt(0) ?? 0) - ALPHABET_SPAN);
   return Array.from({ length: 2 * ALPHABET_SPAN + 1 }, (_, index) => firstCodePoint + index)
-    .filter((codePoint) => classifyCodePoint(codePoint) === 'word')
     .map((codePoint) => String.fromCodePoint(codePoint))
-    .filter((character) => normalizeName(character) === character);
+    .filter(
+      (character) => getClassAt(character, 0) === 'word' && normalizeName(character) === character,
+    );
 }

@@ -11,6 +11,7 @@ import { findSpellings } from './findSpellings';
 
 /** A shorter word resembles too many others, and a number one digit off is a different number. */
 const CORRECTABLE_WORD = /^\P{Nd}{3,40}$/u;
+const CAPITAL_LETTER = /\p{Lu}/u;
 const LOGICAL_OPERATOR = /^(?:AND|OR|NOT)$/;
 
 const MAX_UNKNOWN_WORD_COUNT = 4;
@@ -38,7 +39,7 @@ export async function suggestCorrection(
   if (query.syntax === 'regex' || query.syntax === 'grep') {
     return null;
   }
-  const corrections = await findCorrections(database, listCorrectableTokens(query), signal);
+  const corrections = await findCorrections(database, query, signal);
   const attemptCount = Math.max(0, ...corrections.map(({ replacements }) => replacements.length));
   for (let rank = 0; rank < attemptCount; rank += 1) {
     const text = applyCorrections(query.text, corrections, rank);
@@ -70,9 +71,10 @@ function listCorrectableTokens(query: SearchQuery): QueryToken[] {
 
 async function findCorrections(
   database: Database,
-  tokens: readonly QueryToken[],
+  query: SearchQuery,
   signal: AbortSignal | undefined,
 ): Promise<Correction[]> {
+  const tokens = listCorrectableTokens(query);
   const counts = await countTermFiles(database, [...new Set(tokens.map(({ term }) => term))]);
   throwIfAborted(signal);
   const knownTerms = new Set(counts.map(({ term }) => term));
@@ -82,11 +84,11 @@ async function findCorrections(
   for (const { term, start, end } of unknownTokens.slice(0, MAX_UNKNOWN_WORD_COUNT)) {
     const terms = (await findSimilarTerms(database, term, signal)).slice(0, MAX_ATTEMPT_COUNT);
     const spellings = await findSpellings(database, terms, signal);
-    corrections.push({
-      start,
-      end,
-      replacements: terms.map((other) => spellings.get(other) ?? other),
-    });
+    const keepsCapitals = query.caseSensitive || CAPITAL_LETTER.test(query.text.slice(start, end));
+    const replacements = terms
+      .map((similarTerm) => spellings.get(similarTerm) ?? similarTerm)
+      .map((spelling) => (keepsCapitals ? spelling : spelling.toLowerCase()));
+    corrections.push({ start, end, replacements });
   }
   return corrections;
 }

@@ -7,6 +7,9 @@ import { embedSql, selectRows, sql } from './sql';
 /** The longest match that is found across a cut, and one character for an assertion at its end. */
 const CONTEXT_LENGTH = 1001;
 
+/** The most code points between a glob's leading and trailing `*`. */
+export const MAX_GLOB_MATCH_LENGTH = 24;
+
 const SEQUENCE_MASK = embedSql(2 ** CHUNK_SEQUENCE_BITS - 1);
 
 /** A chunk with up to `CONTEXT_LENGTH` code points of the document on each side. */
@@ -25,8 +28,8 @@ interface WindowRequest {
 }
 
 /**
- * Reads the first chunks of each list that match one of `globs`. A chunk that is cut inside a line
- * always qualifies, because a match of a glob can continue in the next chunk.
+ * Reads the first chunks of each list that match one of `globs`. After a cut inside a line, the
+ * match can continue in the next chunk, and past it if that one is very short.
  */
 export async function readChunkWindows(
   database: Database,
@@ -62,7 +65,12 @@ export async function readChunkWindows(
       CROSS JOIN chunks AS chunk ON chunk.id IN (
         SELECT chunks.id FROM json_each(list.value) AS ids CROSS JOIN chunks ON chunks.id = ids.value
         WHERE ${matchAnyGlob('text', globs)} OR (
-          ${ENDS_MID_LINE} AND EXISTS (SELECT 1 FROM chunks AS next WHERE next.id = chunks.id + 1)
+          ${ENDS_MID_LINE} AND EXISTS (
+            SELECT 1 FROM chunks AS next WHERE next.id = chunks.id + 1 AND (
+              length(next.text) < ${MAX_GLOB_MATCH_LENGTH}
+              OR ${matchAnyGlob('chunks.text || next.text', globs)}
+            )
+          )
         )
         LIMIT ${maxCountPerList}
       )

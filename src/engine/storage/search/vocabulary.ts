@@ -4,6 +4,7 @@
  */
 
 import type { Database } from '../../../ports/Database';
+import { MIN_INSIDE_NAME_LENGTH } from '../../query/parsePhrase';
 import { CHUNK_SEQUENCE_BITS } from '../indexSchema';
 import { selectRows, sql, type SqlFragment } from './sql';
 
@@ -54,17 +55,31 @@ export function listSimilarTerms(
   );
 }
 
-/** Counts the files whose text holds each term. Most files come first, and no count is 0. */
+/**
+ * Counts the files that a search for each term finds, by text or by name. Most files come first,
+ * and no count is 0. With a `sharedPrefix` of all terms, the names are searched only once.
+ */
 export function countTermFiles(
   database: Database,
   terms: readonly string[],
+  sharedPrefix = '',
 ): Promise<TermFileCount[]> {
   return selectRows(
     database,
-    sql`WITH counts AS MATERIALIZED (
+    sql`WITH names AS MATERIALIZED (
+        SELECT id, normalized_name AS name FROM files WHERE instr(normalized_name, ${sharedPrefix})
+      ),
+      counts AS MATERIALIZED (
         SELECT value AS term, (
-          SELECT count(*) FROM files WHERE content_id IN (
-            SELECT rowid >> ${CHUNK_SEQUENCE_BITS} FROM chunk_index ('"' || value || '"')
+          SELECT count(*) FROM (
+            SELECT id FROM files WHERE content_id IN (
+              SELECT rowid >> ${CHUNK_SEQUENCE_BITS} FROM chunk_index ('"' || value || '"')
+            )
+            UNION
+            SELECT id FROM names WHERE instr(name, value) AND (
+              length(value) >= ${MIN_INSIDE_NAME_LENGTH}
+              OR ' ' || name || ' ' GLOB '*[^a-z0-9]' || value || '[^a-z0-9]*'
+            )
           )
         ) AS fileCount
         FROM json_each(${JSON.stringify(terms)})
