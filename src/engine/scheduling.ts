@@ -43,10 +43,3 @@ function yieldToEventLoop(): Promise<void> {
     unstable_scheduleCallback(unstable_LowPriority, () => resolve());
   });
 }
-
-/** Returns consecutive slices of `items`, so that a loop can yield between them. */
-export function splitIntoBatches<Item>(items: readonly Item[], batchSize: number): Item[][] {
-  return Array.from({ length: Math.ceil(items.length / batchSize) }, (_, batchIndex) =>
-    items.slice(batchIndex * batchSize, (batchIndex + 1) * batchSize),
-  );
-}

@@ -1,8 +1,9 @@
+import { chunk } from 'es-toolkit/array';
 import { createStore } from 'zustand/vanilla';
 
 import type { FileMetadata } from '../../engine/FileMetadata';
 import type { ReadonlyStore } from '../../engine/ReadonlyStore';
-import { splitIntoBatches, yieldIfDue } from '../../engine/scheduling';
+import { yieldIfDue } from '../../engine/scheduling';
 
 const FILES_PER_STEP = 2000;
 
@@ -64,12 +65,14 @@ export function createFileSelection(): FileSelection {
     deselectAll: () => store.setState({ ...INACTIVE_STATE, isActive: true }),
     exit: () => store.setState(INACTIVE_STATE),
     listSelectedFiles() {
-      const state = store.getState();
-      return [...state.baseFiles.values(), ...state.toggledFiles.values()].filter((file) =>
-        isFileSelected(state, file.path),
-      );
+      const { baseFiles, toggledFiles } = store.getState();
+      return subtractFiles(baseFiles, toggledFiles).concat(subtractFiles(toggledFiles, baseFiles));
     },
   };
+}
+
+function subtractFiles(files: FilesByPath, excludedFiles: FilesByPath): FileMetadata[] {
+  return Array.from(files.values()).filter((file) => !excludedFiles.has(file.path));
 }
 
 function applyToggle(state: FileSelectionState, file: FileMetadata): FileSelectionState {
@@ -92,7 +95,7 @@ function applyToggle(state: FileSelectionState, file: FileMetadata): FileSelecti
 async function buildAllSelectedState(files: readonly FileMetadata[]): Promise<FileSelectionState> {
   const baseFiles = new Map<string, FileMetadata>();
   let selectedSizeBytes = 0;
-  for (const batch of splitIntoBatches(files, FILES_PER_STEP)) {
+  for (const batch of chunk(files, FILES_PER_STEP)) {
     for (const file of batch) {
       baseFiles.set(file.path, file);
       selectedSizeBytes += file.sizeBytes;

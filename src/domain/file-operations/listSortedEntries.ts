@@ -1,8 +1,10 @@
+import { chunk } from 'es-toolkit/array';
+
 import { getNameSortKey } from '../../engine/analysis/fileNames';
 import type { FileMetadata } from '../../engine/FileMetadata';
 import { listDirectory } from '../../engine/listDirectory';
 import { joinPath } from '../../engine/paths';
-import { splitIntoBatches, yieldIfDue } from '../../engine/scheduling';
+import { yieldIfDue } from '../../engine/scheduling';
 import type { FileSystem } from '../../ports/FileSystem';
 
 const ENTRIES_PER_STEP = 200;
@@ -20,7 +22,7 @@ export async function listSortedEntries(
 ): Promise<SortedEntry[]> {
   const entries = await listDirectory(fileSystem, directoryPath);
   const sortedEntries: SortedEntry[] = [];
-  for (const batch of splitIntoBatches(entries, ENTRIES_PER_STEP)) {
+  for (const batch of chunk(entries, ENTRIES_PER_STEP)) {
     for (const { name, kind, sizeBytes, modifiedAtMs } of batch) {
       if (kind !== 'other') {
         const path = joinPath(directoryPath, name);

@@ -1,6 +1,8 @@
+import { chunk } from 'es-toolkit/array';
+
 import { listDirectory } from '../../engine/listDirectory';
 import { joinPath } from '../../engine/paths';
-import { splitIntoBatches, yieldIfDue } from '../../engine/scheduling';
+import { yieldIfDue } from '../../engine/scheduling';
 import type { DirectoryEntry, FileSystem } from '../../ports/FileSystem';
 import { createNumberedName, getConflictKey } from './fileNames';
 import { findEntry } from './findEntry';
@@ -32,7 +34,7 @@ export async function openTargetDirectory(
   async function loadNames(): Promise<void> {
     const entries = await listDirectory(fileSystem, directoryPath);
     spellingsByKey.clear();
-    for (const batch of splitIntoBatches(entries, NAMES_PER_STEP)) {
+    for (const batch of chunk(entries, NAMES_PER_STEP)) {
       batch.forEach((entry) => addName(entry.name));
       await yieldIfDue();
     }

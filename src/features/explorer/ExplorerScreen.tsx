@@ -1,5 +1,6 @@
 import SquareCheckBig from 'lucide-react-native/icons/square-check-big';
 import { useLayoutEffect, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import type { FileSelection } from '../../domain/file-operations/createFileSelection';
 import type { FileMetadata } from '../../engine/FileMetadata';
@@ -9,7 +10,14 @@ import {
   useSelectionActionBarProps,
   useSelectionAppBarProps,
 } from '../../state/useFileSelection';
-import { IconButton, Screen, SelectionActionBar, SelectionTopBar, TabHeader } from '../../ui';
+import {
+  IconButton,
+  Screen,
+  SelectionActionBar,
+  SelectionTopBar,
+  spacing,
+  TabHeader,
+} from '../../ui';
 import { DirectoryPane } from './browser/DirectoryPane';
 import { LocationBar } from './browser/LocationBar';
 import { NewDirectoryButton } from './browser/NewDirectoryButton';
@@ -36,24 +44,22 @@ export function ExplorerScreen({ route: { params } }: TabScreenProps<'Explorer'>
       {isSelecting ? (
         <ExplorerSelectionTopBar selection={selection} files={files} />
       ) : (
-        <>
-          <TabHeader
-            title="Explorer"
-            actions={
-              <>
-                <NewDirectoryButton browser={browser} onCreated={revealEntry} />
-                <IconButton
-                  icon={SquareCheckBig}
-                  label="Select"
-                  isDisabled={files.length === 0}
-                  onPress={selection.start}
-                />
-              </>
-            }
-          />
-          <LocationBar browser={browser} />
-        </>
+        <TabHeader
+          title="Explorer"
+          actions={
+            <>
+              <NewDirectoryButton browser={browser} onCreated={revealEntry} />
+              <IconButton
+                icon={SquareCheckBig}
+                label="Select"
+                isDisabled={files.length === 0}
+                onPress={selection.start}
+              />
+            </>
+          }
+        />
       )}
+      <LocationBar browser={browser} />
       <DirectoryPane
         browser={browser}
         canOpenDirectories={!isSelecting}
@@ -78,10 +84,19 @@ interface SelectionBarProps {
 
 function ExplorerSelectionTopBar({ selection, files }: SelectionBarProps) {
   const barProps = useSelectionAppBarProps(selection, files.length, () => Promise.resolve(files));
-  return <SelectionTopBar {...barProps} />;
+  return (
+    <View style={styles.selectionTopBar}>
+      <SelectionTopBar {...barProps} />
+    </View>
+  );
 }
 
 function ExplorerSelectionActionBar({ selection }: Pick<SelectionBarProps, 'selection'>) {
   const barProps = useSelectionActionBarProps(selection);
   return <SelectionActionBar {...barProps} />;
 }
+
+const styles = StyleSheet.create({
+  // Matches the height of `TabHeader`, so that rows do not move under the finger.
+  selectionTopBar: { marginTop: -spacing.sm },
+});

@@ -12,7 +12,7 @@ interface PathSegment {
   readonly path: string;
 }
 
-/** Shows the volumes at a volume's root, and the breadcrumb below it. */
+/** Shows the volumes at a volume's root, and the breadcrumb in any other directory. */
 export function LocationBar({ browser }: { readonly browser: DirectoryBrowser }) {
   const { volumes, volume, directoryPath, openDirectory } = browser;
   if (volume === undefined || directoryPath === undefined) {
@@ -33,6 +33,7 @@ export function LocationBar({ browser }: { readonly browser: DirectoryBrowser })
           key={listedVolume.path}
           volume={listedVolume}
           isSelected={listedVolume === volume}
+          isSelectable={volumes.length > 1}
           onPress={() => openDirectory(listedVolume.path)}
         />
       ))}

@@ -17,20 +17,35 @@ import { formatSize, formatVolumeName } from '../../../ui/format';
 interface StorageCardProps {
   readonly volume: StorageVolume;
   readonly isSelected: boolean;
+  /** `false` for a phone's only volume, whose card then looks and reads as plain information. */
+  readonly isSelectable: boolean;
   readonly onPress: () => void;
 }
 
-export function StorageCard({ volume, isSelected, onPress }: StorageCardProps) {
+export function StorageCard({ volume, isSelected, isSelectable, onPress }: StorageCardProps) {
   const styles = useStyles();
-  const { totalBytes, freeBytes } = volume;
-  const usedBytes = totalBytes - freeBytes;
-  return (
+  return isSelectable ? (
     <RipplePressable
       role="radio"
       aria-checked={isSelected}
       onPress={onPress}
       style={[styles.card, isSelected && styles.selectedCard]}
     >
+      <VolumeSummary volume={volume} />
+    </RipplePressable>
+  ) : (
+    <View accessible style={styles.card}>
+      <VolumeSummary volume={volume} />
+    </View>
+  );
+}
+
+function VolumeSummary({ volume }: { readonly volume: StorageVolume }) {
+  const styles = useStyles();
+  const { totalBytes, freeBytes } = volume;
+  const usedBytes = totalBytes - freeBytes;
+  return (
+    <>
       <View style={styles.header}>
         <Icon icon={VOLUME_ICONS[volume.kind]} size={iconSizes.medium} color="primary" />
         <AppText variant="titleSmall" style={styles.name}>
@@ -43,7 +58,7 @@ export function StorageCard({ volume, isSelected, onPress }: StorageCardProps) {
       <View aria-hidden>
         <ProgressBar label="Used" percent={(100 * usedBytes) / Math.max(totalBytes, 1)} />
       </View>
-    </RipplePressable>
+    </>
   );
 }
 
@@ -51,8 +66,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   card: {
     flexGrow: 1,
     flexBasis: '40%',
-    paddingHorizontal: 14,
-    paddingVertical: 13,
+    padding: 14,
     borderWidth: 2,
     borderRadius: radii.card,
     borderColor: colors.surfaceBright,

@@ -47,7 +47,7 @@ export function ConflictDialog({ batch, conflict, onRespond }: ConflictDialogPro
       title="That name is taken"
       message={
         <>
-          {`${formatConflictCause(batch, conflict)} `}
+          {`${formatConflictCause(batch, conflict)}\n`}
           <AppText variant="titleMedium">{existingEntry.name}</AppText>.
         </>
       }
@@ -73,7 +73,7 @@ export function ConflictDialog({ batch, conflict, onRespond }: ConflictDialogPro
             <FileVersionCard label="Already there" entry={existingEntry} showsTime={showsTime} />
           </View>
         )}
-        <AppText color="onSurfaceVariant">{`Keep both saves the new one as ${freeName}.`}</AppText>
+        <AppText color="onSurfaceVariant">{`Keep both saves the new one as\n${freeName}.`}</AppText>
         {!conflict.isLastFile && (
           <RipplePressable
             role="checkbox"
@@ -142,6 +142,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 14,
+    marginVertical: -spacing.xs,
     paddingHorizontal: spacing.xxs,
     borderRadius: radii.groupItem,
   },
