@@ -1,6 +1,7 @@
 import { mkdirSync, renameSync, rmSync } from 'node:fs';
 import { dirname } from 'node:path';
 
+import { FileOperationError } from '../../src/ports/FileSystem';
 import { createIndexedFixture, createIndexingFixture } from './createIndexingFixture';
 import { readIndexBytes } from './inspectIndex';
 
@@ -77,6 +78,13 @@ describe('applyFileChange', () => {
     await indexer.applyFileChange({ kind: 'copied', sourcePath, targetPath });
 
     expect(await searchNames('apple')).toEqual(['a.txt', 'b.txt']);
+  });
+
+  test('a change whose target is unreachable is rejected', async () => {
+    const fixture = await createIndexedFixture({ 'a.txt': 'apple' });
+    fixture.setAccess(false);
+
+    await expect(moveFile(fixture, 'a.txt', 'b.txt')).rejects.toThrow(FileOperationError);
   });
 
   test('the text of a deleted file leaves the database files without a job', async () => {

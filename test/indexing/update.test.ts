@@ -200,7 +200,10 @@ describe('no entry is lost', () => {
   test('to a cancelled scan', async () => {
     const fixture = await createIndexedFixture({ 'a.txt': 'apple', 'Docs/sub/b.txt': 'apple' });
     rmSync(fixture.storage.resolvePath('a.txt'));
-    fixture.hooks.onList = () => void fixture.indexer.cancelJob();
+    fixture.hooks.onList = () => {
+      fixture.indexer.cancelJob();
+      return undefined;
+    };
 
     await fixture.runJob();
     await fixture.waitForWrites();

@@ -25,6 +25,8 @@ export interface IndexJob {
   /** Omits the time spent paused. */
   readonly elapsedMs: number;
   readonly errorCode: IndexJobErrorCode | null;
+  /** What a failed job threw, for diagnostics. Its message can hold a path. */
+  readonly error?: unknown;
 }
 
 export function isJobRunning({ state }: Pick<IndexJob, 'state'>): boolean {

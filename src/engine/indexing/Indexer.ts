@@ -48,7 +48,7 @@ export interface Indexer {
   resumeJob(): void;
   cancelJob(): void;
 
-  /** Resolves when the index reflects `change`. Works during a job. */
+  /** Resolves when the index reflects `change`, and rejects if it cannot. Works during a job. */
   applyFileChange(change: FileChange): Promise<void>;
 
   /** Calls `listener` after each applied change, also one that a check found. Not called by jobs. */

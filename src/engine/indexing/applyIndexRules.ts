@@ -1,6 +1,8 @@
+import { chunk } from 'es-toolkit/array';
+
 import { FORMATS } from '../extraction/formatRegistry';
 import { READABLE_FILE_TYPES } from '../fileTypes';
-import { splitIntoBatches, yieldIfDue } from '../scheduling';
+import { yieldIfDue } from '../scheduling';
 import { requireMerge } from '../storage/compactIndex';
 import { deleteDirectories, readDirectorySignatures } from '../storage/directoryRows';
 import { disableFileTypes } from '../storage/fileRows';
@@ -24,7 +26,7 @@ export function applyIndexRules(context: IndexingContext): Promise<boolean> {
     }
 
     const directoryPaths = [...(await readDirectorySignatures(database)).keys()];
-    for (const paths of splitIntoBatches(directoryPaths, DIRECTORIES_PER_STEP)) {
+    for (const paths of chunk(directoryPaths, DIRECTORIES_PER_STEP)) {
       await yieldIfDue();
       await deleteDirectories(
         database,

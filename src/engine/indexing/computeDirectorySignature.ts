@@ -1,5 +1,7 @@
+import { chunk } from 'es-toolkit/array';
+
 import type { DirectoryEntry } from '../../ports/FileSystem';
-import { splitIntoBatches, yieldIfDue } from '../scheduling';
+import { yieldIfDue } from '../scheduling';
 
 const FILES_PER_STEP = 250;
 
@@ -14,7 +16,7 @@ const SECOND_MULTIPLIER = 0x85ebca77;
 export async function computeDirectorySignature(files: readonly DirectoryEntry[]): Promise<string> {
   let firstSum = 0;
   let secondSum = 0;
-  for (const batch of splitIntoBatches(files, FILES_PER_STEP)) {
+  for (const batch of chunk(files, FILES_PER_STEP)) {
     await yieldIfDue();
     for (const file of batch) {
       firstSum = (firstSum + hashFile(file, FIRST_MULTIPLIER)) >>> 0;

@@ -5,10 +5,12 @@
  * cannot come between the two. Nothing is removed until the walk has ended.
  */
 
+import { chunk } from 'es-toolkit/array';
+
 import type { Database } from '../../ports/Database';
 import type { DirectoryEntry, DirectoryListing } from '../../ports/FileSystem';
 import { joinPath } from '../paths';
-import { splitIntoBatches, throwIfAborted, yieldIfDue } from '../scheduling';
+import { throwIfAborted, yieldIfDue } from '../scheduling';
 import { readDirectorySignatures } from '../storage/directoryRows';
 import { deleteFiles, deleteSubtree } from '../storage/fileRows';
 import { applyIndexRules } from './applyIndexRules';
@@ -43,7 +45,7 @@ export function createScan(context: IndexingContext, progress: JobProgress): Sca
   let unlistedSignatures: Map<string, string | null> | undefined;
 
   async function listDirectories(paths: readonly string[]): Promise<DirectoryListing[]> {
-    const calls = splitIntoBatches(paths, DIRECTORIES_PER_LISTING_CALL).map((batch) =>
+    const calls = chunk(paths, DIRECTORIES_PER_LISTING_CALL).map((batch) =>
       services.fileSystem.listDirectories(batch),
     );
     return (await Promise.all(calls)).flat();

@@ -58,6 +58,11 @@ export async function drainExtractionQueue(
       claimedIds.delete(file);
       progress[skipReason === null ? 'indexedCount' : 'skippedCount'] += 1;
     }
+    // A file action can queue a file after the scan has counted the queue.
+    progress.queuedCount = Math.max(
+      progress.queuedCount ?? 0,
+      progress.indexedCount + progress.skippedCount,
+    );
   }
 
   async function processFile(file: ClaimedFile, signal: AbortSignal): Promise<void> {

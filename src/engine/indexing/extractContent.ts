@@ -1,9 +1,11 @@
+import { DatabaseError } from '../../ports/Database';
 import { createChunker } from '../analysis/createChunker';
 import type { AnalyzedChunk } from '../analysis/TextChunk';
 import { ExtractionError, type SkipReason } from '../extraction/ExtractionError';
 import { extractText } from '../extraction/extractText';
 import type { ExtractionServices } from '../extraction/Format';
 import type { FileMetadata } from '../FileMetadata';
+import { AbortError } from '../scheduling';
 import type { BatchWriter } from './createBatchWriter';
 import { createOutlineBuilder } from './createOutlineBuilder';
 
@@ -32,15 +34,17 @@ export async function extractContent(
       outlineBuilder.addSection(section);
       await addChunks(chunker.addSection(section));
     }
+    await addChunks(chunker.finishDocument());
   } catch (error) {
     writer.releaseContent(contentId);
-    if (error instanceof ExtractionError) {
-      return { contentId: null, skipReason: error.skipReason };
+    if (error instanceof AbortError || error instanceof DatabaseError) {
+      throw error;
     }
-    throw error;
+    // An unexpected error in one file must not fail every job. An unreadable file is retried.
+    const skipReason = error instanceof ExtractionError ? error.skipReason : 'unreadable';
+    return { contentId: null, skipReason };
   }
 
-  await addChunks(chunker.finishDocument());
   writer.addOutline(outlineBuilder.buildOutline(contentId));
   return { contentId, skipReason: null };
 }

@@ -6,7 +6,10 @@
  * listing succeed and leaves entries out.
  */
 
-import type { DirectoryEntry, FileErrorCode } from '../../ports/FileSystem';
+import { isSubset } from 'es-toolkit/array';
+import { memoize } from 'es-toolkit/function';
+
+import type { DirectoryEntry, FileErrorCode, FileSystem } from '../../ports/FileSystem';
 import type { EngineServices } from '../../ports/Services';
 import type { FileMetadata } from '../FileMetadata';
 import { getFileName, getParentPath, isWithinDirectory } from '../paths';
@@ -59,43 +62,48 @@ export async function findMissingPaths(
   paths: readonly string[],
   expectedKind: EntryKind,
 ): Promise<string[]> {
-  const childKindsByPath = new Map<string, ChildKinds>();
-
-  async function listChildKinds(directoryPath: string): Promise<ChildKinds> {
-    const [listing] = await fileSystem.listDirectories([directoryPath]);
-    return listing?.kind === 'listed'
-      ? new Map(listing.entries.map((entry) => [entry.name, entry.kind]))
-      : (listing?.errorCode ?? 'other');
-  }
-
-  /** Returns the directory whose listing shows that `path` is gone, if there is one. */
-  async function findProvingDirectory(path: string, kind: EntryKind): Promise<string | null> {
-    const parentPath = getParentPath(path);
-    const childKinds = childKindsByPath.get(parentPath) ?? (await listChildKinds(parentPath));
-    childKindsByPath.set(parentPath, childKinds);
-    if (typeof childKinds !== 'string') {
-      return childKinds.get(getFileName(path)) === kind ? null : parentPath;
-    }
-    const mayParentBeGone = childKinds === 'not-found' && parentPath !== '/';
-    return mayParentBeGone ? findProvingDirectory(parentPath, 'directory') : null;
-  }
-
-  const pathsByProvingDirectory = new Map<string, string[]>();
-  for (const path of paths) {
-    await yieldIfDue();
-    const directoryPath = await findProvingDirectory(path, expectedKind);
-    if (directoryPath !== null) {
-      const absentPaths = pathsByProvingDirectory.get(directoryPath) ?? [];
-      absentPaths.push(path);
-      pathsByProvingDirectory.set(directoryPath, absentPaths);
-    }
-  }
-
-  if (pathsByProvingDirectory.size === 0 || !(await storagePermission.isGranted())) {
+  if (paths.length === 0) {
     return [];
   }
-  const volumes = await fileSystem.listVolumes();
-  return [...pathsByProvingDirectory].flatMap(([directoryPath, absentPaths]) =>
-    volumes.some((volume) => isWithinDirectory(directoryPath, volume.path)) ? absentPaths : [],
+  const volumePaths = await listVolumePaths(fileSystem);
+  const getChildKinds = memoize((directoryPath: string) =>
+    listChildKinds(fileSystem, directoryPath),
   );
+
+  async function isUnlisted(path: string, kind: EntryKind): Promise<boolean> {
+    const parentPath = getParentPath(path);
+    if (
+      path === '/' ||
+      !volumePaths.some((volumePath) => isWithinDirectory(parentPath, volumePath))
+    ) {
+      return false;
+    }
+    const childKinds = await getChildKinds(parentPath);
+    if (typeof childKinds === 'string') {
+      return childKinds === 'not-found' && isUnlisted(parentPath, 'directory');
+    }
+    return childKinds.get(getFileName(path)) !== kind;
+  }
+
+  const unlistedPaths: string[] = [];
+  for (const path of paths) {
+    await yieldIfDue();
+    if (await isUnlisted(path, expectedKind)) {
+      unlistedPaths.push(path);
+    }
+  }
+
+  const areStillMounted = isSubset(await listVolumePaths(fileSystem), volumePaths);
+  return areStillMounted && (await storagePermission.isGranted()) ? unlistedPaths : [];
+}
+
+async function listVolumePaths(fileSystem: FileSystem): Promise<string[]> {
+  return (await fileSystem.listVolumes()).map((volume) => volume.path);
+}
+
+async function listChildKinds(fileSystem: FileSystem, directoryPath: string): Promise<ChildKinds> {
+  const [listing] = await fileSystem.listDirectories([directoryPath]);
+  return listing?.kind === 'listed'
+    ? new Map(listing.entries.map((entry) => [entry.name, entry.kind]))
+    : (listing?.errorCode ?? 'other');
 }

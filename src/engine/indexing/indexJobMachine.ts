@@ -9,8 +9,6 @@ import type { RunTask } from '../../database/createTaskQueue';
 import { DatabaseError } from '../../ports/Database';
 import { throwIfAborted } from '../scheduling';
 import type { JobPhases } from './createJobPhases';
-import { AccessRevokedError } from './fileAvailability';
-import type { IndexJobErrorCode } from './IndexJob';
 import type { AbortableTask } from './runConcurrently';
 
 interface JobInput {
@@ -23,7 +21,7 @@ interface JobContext extends JobInput {
   /** The running time before `phaseStartMs`. */
   readonly elapsedMs: number;
   readonly phaseStartMs: number | null;
-  readonly errorCode: IndexJobErrorCode | null;
+  readonly error: unknown;
 }
 
 type JobEvent =
@@ -34,24 +32,17 @@ type JobEvent =
   | { readonly type: 'settingsChanged' }
   | { readonly type: 'indexReset' };
 
-const NEW_JOB = { isScanComplete: false, elapsedMs: 0, phaseStartMs: null, errorCode: null };
+const NEW_JOB = { isScanComplete: false, elapsedMs: 0, phaseStartMs: null, error: undefined };
 
 export function getElapsedMs({ elapsedMs, phaseStartMs }: JobContext): number {
   return elapsedMs + (phaseStartMs === null ? 0 : performance.now() - phaseStartMs);
-}
-
-function getErrorCode(error: unknown): IndexJobErrorCode {
-  if (error instanceof AccessRevokedError) {
-    return 'access-revoked';
-  }
-  return error instanceof DatabaseError && error.code === 'disk-full' ? 'disk-full' : 'other';
 }
 
 const FINISHED_TRANSITIONS = { start: { target: 'scanning', actions: 'beginJob' } } as const;
 
 const UNFINISHED_TRANSITIONS = {
   cancel: 'cancelled',
-  indexReset: { target: 'failed', actions: { type: 'setErrorCode', params: 'corrupt-index' } },
+  indexReset: { target: 'failed', actions: 'setCorruptionError' },
 } as const;
 
 const RUNNING_TRANSITIONS = {
@@ -84,7 +75,8 @@ export const indexJobMachine = setup({
     resetScan: ({ context }) => context.phases.resetScan(),
     markScanIncomplete: assign({ isScanComplete: false }),
     markScanComplete: assign({ isScanComplete: true }),
-    setErrorCode: assign((_, errorCode: IndexJobErrorCode) => ({ errorCode })),
+    setError: assign((_, failure: { error: unknown }) => ({ error: failure.error })),
+    setCorruptionError: assign({ error: () => new DatabaseError('corrupt', 'index reset') }),
   },
 }).createMachine({
   id: 'indexJob',
@@ -102,7 +94,7 @@ export const indexJobMachine = setup({
         onDone: { target: 'extracting', actions: 'markScanComplete' },
         onError: {
           target: 'failed',
-          actions: { type: 'setErrorCode', params: ({ event }) => getErrorCode(event.error) },
+          actions: { type: 'setError', params: ({ event }) => event },
         },
       },
     },
@@ -116,7 +108,7 @@ export const indexJobMachine = setup({
         onDone: 'done',
         onError: {
           target: 'failed',
-          actions: { type: 'setErrorCode', params: ({ event }) => getErrorCode(event.error) },
+          actions: { type: 'setError', params: ({ event }) => event },
         },
       },
     },

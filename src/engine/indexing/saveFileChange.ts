@@ -1,4 +1,5 @@
 import type { Database } from '../../ports/Database';
+import { FileOperationError } from '../../ports/FileSystem';
 import { findFormat } from '../extraction/formatRegistry';
 import { getFileName, getParentPath } from '../paths';
 import { invalidateDirectories } from '../storage/directoryRows';
@@ -20,6 +21,7 @@ export async function saveFileChange(context: IndexingContext, change: FileChang
     case 'modified':
       return refreshPath(context, change.path, { isKnownStale: true });
     case 'copied':
+      await writeQueue.runExclusive((database) => deleteFiles(database, [change.targetPath]));
       return refreshPath(context, change.targetPath, { isKnownStale: true });
     case 'moved':
       await writeQueue.runTransaction((database) =>
@@ -35,8 +37,14 @@ async function refreshPath(
   options: { readonly isKnownStale: boolean },
 ): Promise<void> {
   const probe = await probeFile(context.services, path);
-  if (probe.availability === 'available') {
-    await refreshEntry(context, probe.file, options);
+  switch (probe.availability) {
+    case 'available':
+      await refreshEntry(context, probe.file, options);
+      return;
+    case 'missing':
+      return context.getWriteQueue().runExclusive((database) => deleteFiles(database, [path]));
+    case 'unreachable':
+      throw new FileOperationError('read', 'other', path);
   }
 }
 

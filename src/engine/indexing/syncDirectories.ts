@@ -8,7 +8,7 @@ import { readDirectoryFiles } from '../storage/fileRows';
 import { isEntryStale, saveStaleFiles } from './changeDetection';
 import type { IndexSettings } from './IndexSettings';
 
-const FILES_PER_STEP = 200;
+const FILES_PER_STEP = 100;
 
 export interface ListedDirectory {
   readonly path: string;

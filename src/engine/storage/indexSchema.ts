@@ -114,7 +114,8 @@ export const INDEX_MIGRATIONS: readonly string[] = [
   CREATE VIRTUAL TABLE chunk_index USING fts5 (
     body, boundary, content='', contentless_delete=1, tokenize='ascii'
   );
-  INSERT INTO chunk_index (chunk_index, rank) VALUES ('automerge', 16), ('crisismerge', 64);
+  INSERT INTO chunk_index (chunk_index, rank)
+    VALUES ('automerge', 16), ('crisismerge', 64), ('deletemerge', 0);
 
   CREATE VIRTUAL TABLE term_instances USING fts5vocab (chunk_index, instance);
   CREATE VIRTUAL TABLE terms USING fts5vocab (chunk_index, row);
