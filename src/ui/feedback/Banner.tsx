@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import X from 'lucide-react-native/icons/x';
 import {
   StyleSheet,
   useWindowDimensions,
@@ -8,6 +9,7 @@ import {
 } from 'react-native';
 
 import { Button } from '../controls/Button';
+import { IconButton } from '../controls/IconButton';
 import { Icon } from '../Icon';
 import type { LabeledAction } from '../LabeledAction';
 import { AppText } from '../text/AppText';
@@ -27,11 +29,21 @@ interface BannerProps {
   readonly message: string;
   readonly tone?: keyof typeof TONES;
   readonly action?: LabeledAction;
+  /** Adds a close button, or beside `action` a text button. */
+  readonly onDismiss?: () => void;
   readonly style?: StyleProp<ViewStyle>;
 }
 
 /** Has its own side and bottom margins. */
-export function Banner({ icon, title, message, tone = 'info', action, style }: BannerProps) {
+export function Banner({
+  icon,
+  title,
+  message,
+  tone = 'info',
+  action,
+  onDismiss,
+  style,
+}: BannerProps) {
   const { colors } = useTheme();
   const { fontScale } = useWindowDimensions();
   const { background, foreground } = TONES[tone];
@@ -51,7 +63,15 @@ export function Banner({ icon, title, message, tone = 'info', action, style }: B
         </View>
       </View>
       {action && (
-        <Button {...action} size="small" variant={tone === 'error' ? 'destructive' : 'filled'} />
+        <View style={styles.buttons}>
+          {onDismiss && <Button label="Dismiss" size="small" variant="text" onPress={onDismiss} />}
+          <Button {...action} size="small" variant={tone === 'error' ? 'destructive' : 'filled'} />
+        </View>
+      )}
+      {onDismiss && !action && (
+        <View style={styles.closeButton}>
+          <IconButton icon={X} label="Dismiss" color={foreground} onPress={onDismiss} />
+        </View>
       )}
     </View>
   );
@@ -78,4 +98,6 @@ const styles = StyleSheet.create({
     gap: spacing.md,
   },
   texts: { flex: 1 },
+  buttons: { flexDirection: 'row', gap: spacing.sm },
+  closeButton: { marginHorizontal: -spacing.md },
 });

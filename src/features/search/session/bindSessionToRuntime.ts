@@ -1,0 +1,48 @@
+import { throttle } from 'es-toolkit/function';
+
+import {
+  isFeatureAllowed,
+  type SubscriptionLevel,
+} from '../../../domain/subscription/levelCapabilities';
+import type { IndexJob, IndexJobState } from '../../../engine/indexing/IndexJob';
+import type { Runtime } from '../../../state/RuntimeContext';
+import { DEFAULT_VIEW } from './loadResults';
+import type { SearchSession } from './SearchSession';
+
+/** A batch of file actions reports every file. */
+const SYNC_THROTTLE_MS = 300;
+
+const FINAL_JOB_STATES: readonly IndexJobState[] = ['done', 'cancelled', 'failed'];
+
+/** Makes `session` follow the index and the subscription. Returns the function that ends it. */
+export function bindSessionToRuntime(
+  session: SearchSession,
+  { engine, subscription }: Pick<Runtime, 'engine' | 'subscription'>,
+): () => void {
+  const syncResults = throttle(() => void session.syncResults(), SYNC_THROTTLE_MS);
+
+  function handleJobChange(job: IndexJob, previousJob: IndexJob): void {
+    if (job.state !== previousJob.state && FINAL_JOB_STATES.includes(job.state)) {
+      void session.checkForChanges();
+    }
+  }
+
+  function removeLockedFeatures(level: SubscriptionLevel): void {
+    if (!isFeatureAllowed(level, 'searchInResults') && session.store.getState().scopeDepth > 0) {
+      session.returnToResults(0);
+    }
+    if (!isFeatureAllowed(level, 'sortAndFilter')) {
+      void session.changeView(DEFAULT_VIEW);
+    }
+  }
+
+  const cleanups = [
+    engine.indexer.addFileChangeListener(syncResults),
+    engine.indexer.jobStore.subscribe(handleJobChange),
+    engine.resetCountStore.subscribe(session.resetResults),
+    subscription.store.subscribe(({ level }) => removeLockedFeatures(level)),
+    syncResults.cancel,
+    session.resetResults,
+  ];
+  return () => cleanups.forEach((cleanup) => cleanup());
+}

@@ -1,0 +1,176 @@
+/** Invariant: a result set is released as soon as it leaves the result stack. */
+
+import { differenceBy } from 'es-toolkit/array';
+import { isEqual } from 'es-toolkit/predicate';
+import { createStore } from 'zustand/vanilla';
+
+import type { SearchQuery } from '../../../engine/query/SearchQuery';
+import type { SearchEngine } from '../../../engine/search/SearchEngine';
+import type { Clock } from '../../../ports/Clock';
+import type { SearchHistory } from '../../../user-data/createSearchHistory';
+import { isPatternSyntax } from '../query/syntaxes';
+import { createResultUpdater } from './createResultUpdater';
+import { createSearchRunner } from './createSearchRunner';
+import { findResultChanges } from './findResultChanges';
+import { DEFAULT_VIEW, releaseResults, repeatSearches, searchFiles } from './loadResults';
+import type { QueryOptions, SearchSession } from './SearchSession';
+import { INITIAL_SEARCH_STATE, type SearchState } from './SearchState';
+
+interface SearchSessionDependencies {
+  readonly searchEngine: SearchEngine;
+  readonly searchHistory: Pick<SearchHistory, 'addEntry'>;
+  readonly clock: Clock;
+  readonly recordError: (error: unknown) => void;
+}
+
+export function createSearchSession({
+  searchEngine,
+  searchHistory,
+  clock,
+  recordError,
+}: SearchSessionDependencies): SearchSession {
+  const store = createStore(() => INITIAL_SEARCH_STATE);
+  const runner = createSearchRunner(store, recordError);
+  const updater = createResultUpdater(store, recordError);
+  store.subscribe(releaseDroppedResults);
+
+  function interruptSearch(changes: Partial<SearchState>): void {
+    runner.cancelSearch();
+    store.setState({ phase: 'ready', queryError: null, ...changes });
+  }
+
+  function mergeQuery(changes: Partial<SearchQuery>): SearchQuery {
+    return { ...store.getState().query, ...changes };
+  }
+
+  function submitQuery(changes: Partial<SearchQuery> = {}): void {
+    const query = mergeQuery(changes);
+    if (isEmptyQuery(query)) {
+      return;
+    }
+    const queryError = searchEngine.validateQuery(query);
+    if (queryError) {
+      interruptSearch({ query, queryError });
+    } else {
+      store.setState({ query });
+      startSearch(trimQuery(query));
+    }
+  }
+
+  function startSearch(query: SearchQuery): void {
+    const { mode, resultStack, scopeDepth } = store.getState();
+    // A filter that outlived its text would hide results of an unrelated search.
+    const replacedResults = resultStack[scopeDepth];
+    const view =
+      replacedResults?.resultSet.query.text === query.text ? replacedResults.view : DEFAULT_VIEW;
+    const request = { query, view, parent: resultStack[scopeDepth - 1] };
+    runner.startSearch(scopeDepth, async (signal) => [
+      await searchFiles(searchEngine, request, signal),
+    ]);
+    searchHistory
+      .addEntry({ query, mode, searchedAtMs: clock.getCurrentTimeMs() })
+      .catch(recordError);
+  }
+
+  function changeOptions(changes: Partial<QueryOptions>): void {
+    const { query: previousQuery, phase } = store.getState();
+    const query = mergeQuery(changes);
+    store.setState({ query });
+    if (phase !== 'editing' && !isEqual(query, previousQuery)) {
+      submitQuery();
+    }
+  }
+
+  function clearQueryAtDepth(scopeDepth: number): void {
+    interruptSearch({
+      query: mergeQuery({ text: '' }),
+      resultStack: store.getState().resultStack.slice(0, scopeDepth),
+      scopeDepth,
+      pendingChanges: null,
+    });
+  }
+
+  function returnToResults(stackIndex: number): void {
+    const { resultStack, pendingChanges } = store.getState();
+    const results = resultStack[stackIndex];
+    if (results) {
+      interruptSearch({
+        query: results.resultSet.query,
+        resultStack: resultStack.slice(0, stackIndex + 1),
+        scopeDepth: stackIndex,
+        pendingChanges: results === resultStack.at(-1) ? pendingChanges : null,
+      });
+    }
+  }
+
+  function refreshResults(): void {
+    const { resultStack } = store.getState();
+    runner.startSearch(0, (signal) => repeatSearches(searchEngine, resultStack, signal));
+  }
+
+  async function syncResults(): Promise<void> {
+    // A running search can have read the index before the change.
+    await runner.waitUntilIdle();
+    await updater.syncEntries();
+  }
+
+  async function checkForChanges(): Promise<void> {
+    await syncResults();
+    const { resultStack } = store.getState();
+    const signal = runner.getSignal();
+    // The user did not ask for this search, and the results stay usable without it.
+    const changes = await findResultChanges(searchEngine, resultStack, signal).catch(() => null);
+    if (signal.aborted) {
+      return;
+    }
+    const isListEmpty = resultStack.at(-1)?.counts.totalCount === 0;
+    if (changes && isListEmpty && store.getState().phase === 'ready') {
+      refreshResults();
+    } else {
+      store.setState({ pendingChanges: changes });
+    }
+  }
+
+  function resetResults(): void {
+    interruptSearch({ resultStack: [], scopeDepth: 0, pendingChanges: null });
+  }
+
+  return {
+    store,
+    editQuery: (changes) => interruptSearch({ query: mergeQuery(changes), phase: 'editing' }),
+    submitQuery,
+    startNewSearch(query, mode) {
+      resetResults();
+      store.setState({ mode });
+      submitQuery(query);
+    },
+    changeOptions,
+    setMode: (mode) => store.setState({ mode }),
+    stopSearch: () => interruptSearch({ phase: 'stopped' }),
+    retrySearch: () => (isEmptyQuery(store.getState().query) ? refreshResults() : submitQuery()),
+    clearQuery: () => clearQueryAtDepth(store.getState().scopeDepth),
+    narrowScope: () => clearQueryAtDepth(store.getState().resultStack.length),
+    returnToResults,
+    changeView: (changes) => runner.waitUntilIdle().then(() => updater.changeView(changes)),
+    loadNextPage: updater.loadNextPage,
+    syncResults,
+    checkForChanges,
+    refreshResults,
+    resetResults,
+  };
+}
+
+function releaseDroppedResults(state: SearchState, previousState: SearchState): void {
+  differenceBy(previousState.resultStack, state.resultStack, (entry) => entry.resultSet).forEach(
+    releaseResults,
+  );
+}
+
+function isEmptyQuery(query: SearchQuery): boolean {
+  return query.text.trim() === '';
+}
+
+/** A space at either end of a pattern is part of it. */
+function trimQuery(query: SearchQuery): SearchQuery {
+  return isPatternSyntax(query.syntax) ? query : { ...query, text: query.text.trim() };
+}

@@ -1,0 +1,92 @@
+/** A function here that rejects has released every result set that it created. */
+
+import type { SearchQuery } from '../../../engine/query/SearchQuery';
+import {
+  DEFAULT_SORT,
+  EMPTY_FILTER,
+  RESULT_PAGE_SIZE,
+  type ResultView,
+} from '../../../engine/search/ResultView';
+import type {
+  ResultCounts,
+  ResultItem,
+  ResultSet,
+  SearchEngine,
+} from '../../../engine/search/SearchEngine';
+
+export const DEFAULT_VIEW: ResultView = { sort: DEFAULT_SORT, filter: EMPTY_FILTER };
+
+export interface LoadedResults {
+  readonly resultSet: ResultSet;
+  readonly view: ResultView;
+  readonly counts: ResultCounts;
+  /** The pages loaded so far, from the first one on. */
+  readonly items: readonly ResultItem[];
+  readonly hasPageError: boolean;
+}
+
+interface SearchRequest {
+  readonly query: SearchQuery;
+  readonly view: ResultView;
+  readonly parent: LoadedResults | undefined;
+}
+
+export function countPages(resultCount: number): number {
+  return Math.ceil(resultCount / RESULT_PAGE_SIZE);
+}
+
+export async function loadResults(
+  resultSet: ResultSet,
+  view: ResultView,
+  { pageCount = 1, signal }: { pageCount?: number; signal?: AbortSignal } = {},
+): Promise<LoadedResults> {
+  const counts = await resultSet.countResults(view.filter);
+  const lastPageNumber = Math.min(pageCount, countPages(counts.totalCount));
+  const items: ResultItem[] = [];
+  for (let pageNumber = 1; pageNumber <= lastPageNumber; pageNumber += 1) {
+    items.push(...(await resultSet.getPage(view, pageNumber, signal)));
+  }
+  return { resultSet, view, counts, items, hasPageError: false };
+}
+
+/** Runs the search and loads its first page. */
+export async function searchFiles(
+  searchEngine: SearchEngine,
+  { query, view, parent }: SearchRequest,
+  signal: AbortSignal,
+): Promise<LoadedResults> {
+  const resultSet = await searchEngine.runSearch(query, {
+    parent: parent && { resultSet: parent.resultSet, filter: parent.view.filter },
+    signal,
+  });
+  try {
+    return await loadResults(resultSet, view, { signal });
+  } catch (error) {
+    releaseResults({ resultSet });
+    throw error;
+  }
+}
+
+/** Runs each query of `resultStack` again with its view, within the new results before it. */
+export async function repeatSearches(
+  searchEngine: SearchEngine,
+  resultStack: readonly LoadedResults[],
+  signal: AbortSignal,
+): Promise<LoadedResults[]> {
+  const newStack: LoadedResults[] = [];
+  try {
+    for (const { resultSet, view } of resultStack) {
+      const request = { query: resultSet.query, view, parent: newStack.at(-1) };
+      newStack.push(await searchFiles(searchEngine, request, signal));
+    }
+    return newStack;
+  } catch (error) {
+    newStack.forEach(releaseResults);
+    throw error;
+  }
+}
+
+export function releaseResults({ resultSet }: Pick<LoadedResults, 'resultSet'>): void {
+  // Releasing fails on a closed connection, whose temporary rows are gone already.
+  resultSet.release().catch(() => undefined);
+}
