@@ -14,5 +14,6 @@ const COLLAPSIBLE_WHITESPACE = /[ \t\r\n\f]{2,}|[\t\r\n\f]/g;
  * text is removed instead, because a space there would split a word.
  */
 export function collapseWhitespace(text: string): string {
-  return text.replace(LINE_BREAK_IN_UNSPACED_TEXT, '$1').replace(COLLAPSIBLE_WHITESPACE, ' ');
+  const joinedText = text.includes('\n') ? text.replace(LINE_BREAK_IN_UNSPACED_TEXT, '$1') : text;
+  return joinedText.replace(COLLAPSIBLE_WHITESPACE, ' ');
 }

@@ -66,16 +66,17 @@ export function createTextBuffer(): TextBuffer {
     if (collapsibleText === '') {
       return;
     }
-    const text = collapseWhitespace(collapsibleText);
+    const untrimmedText = collapsibleText;
+    const text = untrimmedText.trim();
     collapsibleText = '';
-    const hasLeadingSpace = text.startsWith(' ');
-    const hasTrailingSpace = text.endsWith(' ');
-    if (hasLeadingSpace) {
+    if (text === '' || !untrimmedText.startsWith(text.charAt(0))) {
       requestSpace();
     }
-    writeText(text.slice(hasLeadingSpace ? 1 : 0, hasTrailingSpace ? -1 : text.length));
-    if (hasTrailingSpace) {
-      requestSpace();
+    if (text !== '') {
+      writeText(collapseWhitespace(text));
+      if (!untrimmedText.endsWith(text.slice(-1))) {
+        requestSpace();
+      }
     }
   }
 

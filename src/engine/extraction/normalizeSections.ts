@@ -1,6 +1,7 @@
 /** Establishes the invariants of `TextSection`, so that an extractor may cut its text anywhere. */
 
 import type { TextSection } from './Format';
+import { splitText } from './splitText';
 
 /** The first half of a CRLF or of a surrogate pair. */
 const INCOMPLETE_ENDING = /[\r\uD800-\uDBFF]/;
@@ -11,7 +12,7 @@ export async function* normalizeSections(
   /** Held back until the next section shows whether it ends its page. */
   let heldSection: TextSection | null = null;
 
-  for await (const section of rawSections) {
+  for await (const section of splitLongSections(rawSections)) {
     if (!heldSection) {
       heldSection = section;
     } else if (heldSection.pageNumber !== section.pageNumber) {
@@ -27,6 +28,16 @@ export async function* normalizeSections(
   }
   if (heldSection) {
     yield finishPage(heldSection);
+  }
+}
+
+async function* splitLongSections(
+  sections: AsyncIterable<TextSection>,
+): AsyncIterable<TextSection> {
+  for await (const section of sections) {
+    for (const text of splitText(section.text)) {
+      yield { ...section, text };
+    }
   }
 }
 

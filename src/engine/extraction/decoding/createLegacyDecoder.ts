@@ -37,6 +37,8 @@ const DECLARATION_SEARCH_LENGTH = 64 * 1024;
 const SAMPLE_LENGTH = 16 * 1024;
 /** The sample starts at a multiple of this, which keeps some context and UTF-16's alignment. */
 const SAMPLE_ALIGNMENT = 1024;
+/** In shorter text, jschardet takes Western words such as "naïve" for Central European ones. */
+const SHORT_TEXT_LENGTH = 150;
 
 /** Returns a stateful decoder for `failedSlice` and the slices after it. */
 export function createLegacyDecoder(
@@ -64,6 +66,7 @@ function detectEncoding(bytes: Uint8Array): string {
   const sampleStart = firstNonAsciiIndex - (firstNonAsciiIndex % SAMPLE_ALIGNMENT);
   const { encoding, mimeType } = detect(bytes.subarray(sampleStart, sampleStart + SAMPLE_LENGTH), {
     detectEncodings: Object.keys(ENCODING_LABELS),
+    excludeEncodings: bytes.length < SHORT_TEXT_LENGTH ? ['windows-1250'] : [],
   });
   const label = ENCODING_LABELS[encoding?.toLowerCase() ?? ''];
   if (label === undefined) {

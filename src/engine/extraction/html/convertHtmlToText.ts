@@ -1,3 +1,4 @@
+import { decodeHTML, decodeHTMLAttribute } from 'entities/decode';
 import { Parser, type Handler } from 'htmlparser2';
 
 import { createTextBuffer, takeLines, type TextBuffer } from '../createTextBuffer';
@@ -6,6 +7,10 @@ import { ELEMENT_LAYOUTS, type ElementLayout } from './htmlElements';
 /** Matches an XML declaration and both forms of `<meta>`. */
 export const HTML_ENCODING_DECLARATION =
   /<(?:\?xml\s[^<>]*encoding|meta\s[^<>]*charset)\s*=\s*["']?([\w:.-]+)/i;
+
+/** The start of an entity that the next slice can continue. */
+const INCOMPLETE_ENTITY = /&[#\w]*$/;
+const MAX_ENTITY_LENGTH = '&CounterClockwiseContourIntegral;'.length;
 
 /** The types of `<input>` that do not display their value. */
 const VALUELESS_INPUT_TYPE = /^(checkbox|color|file|hidden|image|password|radio|range)$/i;
@@ -17,19 +22,25 @@ interface HtmlOptions {
 
 /** Yields the lines that a browser displays for HTML or XHTML, well-formed or not. */
 export async function* convertHtmlToText(
-  htmlSlices: AsyncIterable<string>,
+  htmlSlices: AsyncIterable<string> | Iterable<string>,
   options: HtmlOptions,
 ): AsyncIterable<string> {
   const buffer = createTextBuffer();
+  // With `decodeEntities`, the parser visits each character of the text instead of using `indexOf`.
   const parser = new Parser(createHandler(buffer, options), {
+    decodeEntities: false,
+    detachStrings: false,
     recognizeCDATA: true,
     recognizeSelfClosing: true,
   });
-  for await (const html of htmlSlices) {
-    parser.write(html);
+  let incompleteEntity = '';
+  for await (const slice of htmlSlices) {
+    const html = incompleteEntity + slice;
+    incompleteEntity = INCOMPLETE_ENTITY.exec(html.slice(-MAX_ENTITY_LENGTH))?.[0] ?? '';
+    parser.write(html.slice(0, html.length - incompleteEntity.length));
     yield buffer.takeText();
   }
-  parser.end();
+  parser.end(incompleteEntity);
   yield takeLines(buffer);
 }
 
@@ -37,12 +48,8 @@ function createHandler(buffer: TextBuffer, { includesTitle }: HtmlOptions): Part
   let hiddenDepth = 0;
   let preformattedDepth = 0;
 
-  function getLayout(name: string): ElementLayout | undefined {
-    return name === 'title' && !includesTitle ? 'hidden' : ELEMENT_LAYOUTS.get(name);
-  }
-
   function handleTag(name: string, depthChange: 1 | -1): void {
-    const layout = getLayout(name);
+    const layout = name === 'title' && !includesTitle ? 'hidden' : ELEMENT_LAYOUTS.get(name);
     if (layout === 'hidden') {
       hiddenDepth += depthChange;
     } else if (layout && hiddenDepth === 0) {
@@ -55,18 +62,14 @@ function createHandler(buffer: TextBuffer, { includesTitle }: HtmlOptions): Part
     onopentag(name, attributes) {
       handleTag(name, 1);
       if (name === 'input' && hiddenDepth === 0) {
-        buffer.appendCollapsibleText(getInputText(attributes));
+        buffer.appendCollapsibleText(decodeHTMLAttribute(getInputText(attributes)));
       }
     },
     onclosetag: (name) => handleTag(name, -1),
     ontext(text) {
-      if (hiddenDepth > 0) {
-        return;
-      }
-      if (preformattedDepth > 0) {
-        buffer.appendText(text);
-      } else {
-        buffer.appendCollapsibleText(text);
+      if (hiddenDepth === 0) {
+        const appendText = preformattedDepth > 0 ? buffer.appendText : buffer.appendCollapsibleText;
+        appendText(text.includes('&') ? decodeHTML(text) : text);
       }
     },
   };

@@ -2,7 +2,7 @@
 export type ElementLayout = 'hidden' | 'block' | 'preformatted' | 'row' | 'cell' | 'inline-box';
 
 const ELEMENT_NAMES: readonly (readonly [ElementLayout, string])[] = [
-  ['hidden', 'script style template datalist iframe noembed noframes xml'],
+  ['hidden', 'script style template datalist iframe noembed noframes'],
   // Ruby readings, and the descriptions inside SVG and MathML.
   ['hidden', 'rp rt rtc desc metadata annotation annotation-xml'],
   ['block', 'address article aside blockquote body br caption center dd details dialog dir div'],

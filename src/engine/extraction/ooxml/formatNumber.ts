@@ -9,7 +9,7 @@ const INTEGER = /^-?\d+$/;
 
 /** Returns a stored number as the en-US locale displays it with `formatCode`. */
 export function formatNumber(storedValue: string, formatCode: string, epoch1904 = false): string {
-  if (formatCode === GENERAL_FORMAT) {
+  if (formatCode === GENERAL_FORMAT || (formatCode === '0' && INTEGER.test(storedValue))) {
     return formatGeneralNumber(storedValue);
   }
   const value = Number(storedValue);

@@ -5,15 +5,15 @@ import { readShapes } from './readShapes';
 /** Returns the lines that a layout and its master display on each slide that uses them. */
 export type ReadLayoutText = (layoutPartName: string) => Promise<string>;
 
-/** Reads each layout and master once. Their placeholders hold prompts, which no slide displays. */
+/** Reads each layout and master once. */
 export function createLayoutReader(archive: Archive): ReadLayoutText {
   const readMasterText = cacheByPartName(async (partName) => {
-    const master = await readShapes(archive, partName, () => false);
+    const master = await readShapes(archive, partName, 'template');
     return master.text;
   });
 
   return cacheByPartName(async (partName) => {
-    const layout = await readShapes(archive, partName, () => false);
+    const layout = await readShapes(archive, partName, 'template');
     const relationships = await readRelationships(archive, partName);
     const [masterPartName] = findPartNames(relationships, 'slideMaster');
     return masterPartName !== undefined && layout.showsInheritedShapes

@@ -17,7 +17,7 @@ import { readShapes, type Shapes } from './readShapes';
 export const extractPptx = createArchiveExtractor(async function* extractSlides(archive) {
   const readLayoutText = createLayoutReader(archive);
   for (const [index, partName] of (await listSlidePartNames(archive)).entries()) {
-    const shapes = await readShapes(archive, partName, () => true);
+    const shapes = await readShapes(archive, partName, 'slide');
     yield* toSections(
       readSlide(archive, partName, shapes, readLayoutText),
       index + 1,
@@ -54,7 +54,7 @@ async function* readSlide(
     yield await readLayoutText(layoutPartName);
   }
   for (const partName of findPartNames(relationships, 'notesSlide')) {
-    const notes = await readShapes(archive, partName, (type) => type !== 'sldNum');
+    const notes = await readShapes(archive, partName, 'notes');
     yield notes.text;
   }
   for (const partName of findPartNames(relationships, 'comments')) {

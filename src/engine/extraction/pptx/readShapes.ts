@@ -13,11 +13,14 @@ export interface Shapes {
   readonly showsInheritedShapes: boolean;
 }
 
-/** Reads a slide, a notes page, a layout or a master. The title comes first in the text. */
+/** A template is a layout or a master. Its placeholders hold prompts, which no slide displays. */
+type PartKind = 'slide' | 'notes' | 'template';
+
+/** Reads the text of a part's shapes and tables, the title first. */
 export async function readShapes(
   archive: Archive,
   partName: string,
-  isPlaceholderVisible: (placeholderType: string) => boolean,
+  partKind: PartKind,
 ): Promise<Shapes> {
   const buffer = createTextBuffer();
   let title = '';
@@ -32,6 +35,9 @@ export async function readShapes(
         showsInheritedShapes = parseBoolean(getAttribute('showMasterSp'), true);
       },
     }),
+    'a:fld': {
+      isSkipped: (getAttribute) => partKind !== 'slide' && getAttribute('type') === 'slidenum',
+    },
     'p:ph': {
       onOpen(getAttribute) {
         placeholderType = getAttribute('type') ?? 'obj';
@@ -45,7 +51,7 @@ export async function readShapes(
       },
       onClose() {
         const text = takeLines(buffer);
-        if (placeholderType !== null && !isPlaceholderVisible(placeholderType)) {
+        if (placeholderType !== null && partKind === 'template') {
           return;
         }
         if (placeholderType === 'title' || placeholderType === 'ctrTitle') {

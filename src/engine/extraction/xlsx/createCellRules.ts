@@ -1,6 +1,6 @@
 import type { GridBuffer } from '../createGridBuffer';
 import { shareRule, SKIPPED_ELEMENT, type ElementRules } from '../xml/ElementRule';
-import { formatCell, type StoredCell } from './formatCell';
+import { createCellFormatter, type StoredCell } from './createCellFormatter';
 import type { Workbook } from './readWorkbook';
 
 const LETTER_COUNT = 26;
@@ -8,6 +8,7 @@ const CODE_OF_A = 'A'.charCodeAt(0);
 
 /** Reads a sheet's rows. A row or a cell without a reference follows the previous one. */
 export function createCellRules(grid: GridBuffer, workbook: Workbook): ElementRules {
+  const formatCell = createCellFormatter(workbook);
   /** 1-based, of the last row and the last cell that were opened. */
   let rowNumber = 0;
   let columnNumber = 0;
@@ -32,7 +33,7 @@ export function createCellRules(grid: GridBuffer, workbook: Workbook): ElementRu
         cell.styleIndex = Number(getAttribute('s') ?? 0);
         cell.value = '';
       },
-      onClose: () => grid.appendCell(formatCell(cell, workbook)),
+      onClose: () => grid.appendCell(formatCell(cell)),
     },
     ...shareRule(['x:v', 'x:t'], {
       onText(text) {

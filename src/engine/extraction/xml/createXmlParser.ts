@@ -8,7 +8,8 @@ import { Parser } from 'saxen';
 
 import { ExtractionError } from '../ExtractionError';
 import { checkCharacterCount } from '../limits';
-import type { ElementRule, ElementRules } from './ElementRule';
+import { createElementFilter } from './createElementFilter';
+import { SKIPPED_ELEMENT, type ElementRule, type ElementRules } from './ElementRule';
 import { PREFIXES_BY_URI } from './namespaces';
 
 const MAX_ELEMENT_DEPTH = 1000;
@@ -23,6 +24,9 @@ export interface XmlParser {
 export function createXmlParser(rules: ElementRules): XmlParser {
   const parser = new Parser().ns(PREFIXES_BY_URI);
   const getElementCount = attachRules(parser, rules);
+  const removeSkippedElements = createElementFilter(
+    Object.keys(rules).filter((name) => rules[name] === SKIPPED_ELEMENT),
+  );
   let pendingXml = '';
   /** An upper bound of what saxen holds back and scans again, such as an unfinished comment. */
   let unparsedLength = 0;
@@ -39,7 +43,7 @@ export function createXmlParser(rules: ElementRules): XmlParser {
       }
       const input = pendingXml + xml.slice(0, cutIndex);
       const previousElementCount = getElementCount();
-      parser.write(input);
+      parser.write(unparsedLength === 0 ? removeSkippedElements(input) : input);
       pendingXml = xml.slice(cutIndex);
       unparsedLength = getElementCount() > previousElementCount ? 0 : unparsedLength + input.length;
     },
