@@ -13,7 +13,7 @@ export function RestartScreen({ onRestart }: { readonly onRestart: () => void })
         icon={TriangleAlert}
         tone="error"
         title="Something went wrong"
-        message="Your files, index and settings are safe. Restart the app to carry on."
+        message={'Your files, index and settings are safe.\nRestart the app to carry on.'}
         action={{ label: 'Restart', icon: RotateCw, onPress: onRestart }}
       />
     </View>

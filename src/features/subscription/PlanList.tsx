@@ -1,3 +1,5 @@
+import { StyleSheet } from 'react-native';
+
 import {
   DAILY_VIEW_QUOTA,
   SUBSCRIPTION_LEVELS,
@@ -5,7 +7,7 @@ import {
 } from '../../domain/subscription/levelCapabilities';
 import type { ProductsByLevel, SubscriptionState } from '../../domain/subscription/Subscription';
 import { LEVEL_LABELS } from '../../state/useSubscriptionLevel';
-import { ListGroup, ListItem } from '../../ui';
+import { ListGroup, ListItem, useIsCompact } from '../../ui';
 import { PlanPrice } from './PlanPrice';
 
 const LEVEL_SUMMARIES: Record<SubscriptionLevel, string> = {
@@ -29,6 +31,7 @@ export function PlanList({
   selectedLevel,
   onSelectLevel,
 }: PlanListProps) {
+  const isCompact = useIsCompact();
   return (
     <ListGroup role="radiogroup">
       {SUBSCRIPTION_LEVELS.map((level) => (
@@ -42,6 +45,7 @@ export function PlanList({
           }
           isChecked={level === selectedLevel}
           onPress={() => onSelectLevel(level)}
+          style={!isCompact && styles.tallRow}
         />
       ))}
     </ListGroup>
@@ -57,3 +61,7 @@ function describeLevel(level: SubscriptionLevel, state: SubscriptionState): stri
   }
   return level === state.pendingLevel ? 'Payment pending' : LEVEL_SUMMARIES[level];
 }
+
+const styles = StyleSheet.create({
+  tallRow: { minHeight: 72 },
+});

@@ -18,9 +18,11 @@ import {
   iconSizes,
   radii,
   spacing,
+  useIsCompact,
 } from '../../ui';
 
 const COLUMN_WIDTH = 72;
+const COMPACT_COLUMN_WIDTH = 66;
 /** The three columns and a wrapped feature name still fit in 360 dp at this font scale. */
 const MAX_FONT_SCALE = 1.15;
 
@@ -46,7 +48,8 @@ const FEATURE_ROWS: readonly FeatureRow[] = [
 export function PlanTable({ selectedLevel }: { readonly selectedLevel: SubscriptionLevel }) {
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
-  const width = COLUMN_WIDTH * Math.min(fontScale, MAX_FONT_SCALE);
+  const unscaledWidth = useIsCompact() ? COMPACT_COLUMN_WIDTH : COLUMN_WIDTH;
+  const width = unscaledWidth * Math.min(fontScale, MAX_FONT_SCALE);
   const trailingColumnCount =
     SUBSCRIPTION_LEVELS.length - 1 - SUBSCRIPTION_LEVELS.indexOf(selectedLevel);
 

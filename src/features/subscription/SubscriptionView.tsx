@@ -48,7 +48,7 @@ export function SubscriptionView({
         {notice && <Banner {...notice} style={styles.banner} />}
         {hasHeadline && (
           <Headline
-            text={'Get to the right file\nin fewer taps'}
+            text={'Get to the right file in\u00a0fewer\u00a0taps'}
             highlightedText="right file"
             style={styles.headline}
           />
@@ -65,8 +65,8 @@ export function SubscriptionView({
 const styles = StyleSheet.create({
   banner: { marginBottom: spacing.lg },
   headline: {
-    paddingTop: spacing.md,
-    paddingBottom: spacing.lg,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.xl,
     paddingHorizontal: gutters.heading,
   },
 });

@@ -22,6 +22,7 @@ interface FeaturePrompt {
   readonly name: string;
   /** `resultsPhrase` is "these 130 files" or "your results". */
   readonly formatBenefit: (resultsPhrase: string) => string;
+  readonly levelDescriptions: Partial<Record<SubscriptionLevel, string>>;
 }
 
 const FEATURE_PROMPTS: Record<PaidFeature, FeaturePrompt> = {
@@ -30,24 +31,24 @@ const FEATURE_PROMPTS: Record<PaidFeature, FeaturePrompt> = {
     name: 'Sort and filter',
     formatBenefit: (resultsPhrase) =>
       `Put the newest of ${resultsPhrase} first, or keep only the PDFs.`,
+    levelDescriptions: {
+      standard: 'Sort and filter',
+      premium: 'Also unlimited viewing\nand search in results',
+    },
   },
   searchInResults: {
     icon: TextSearch,
     name: 'Search in results',
     formatBenefit: (resultsPhrase) =>
       `Narrow ${resultsPhrase} with another search, until only the right one is left.`,
+    levelDescriptions: { premium: 'Also unlimited viewing, sort and filter' },
   },
   unlimitedViews: {
     icon: BookOpen,
     name: 'Unlimited viewing',
     formatBenefit: () => `Open every file in full, not just ${DAILY_VIEW_QUOTA} a day.`,
+    levelDescriptions: { premium: 'Also search in results, sort and filter' },
   },
-};
-
-const LEVEL_FEATURES: Record<SubscriptionLevel, string> = {
-  basic: 'Search names and text',
-  standard: 'Sort and filter',
-  premium: 'Sort and filter, unlimited viewing and search in results',
 };
 
 export function UpgradeSheet({ navigation, route }: RootScreenProps<'UpgradeSheet'>) {
@@ -55,7 +56,7 @@ export function UpgradeSheet({ navigation, route }: RootScreenProps<'UpgradeShee
   const sheetLifecycle = useSheetRoute();
   const { products, isUnreachable } = useStoreProducts();
 
-  const { icon, name, formatBenefit } = FEATURE_PROMPTS[feature];
+  const { icon, name, formatBenefit, levelDescriptions } = FEATURE_PROMPTS[feature];
   const levels = listLevelsWithFeature(feature);
   const [lowestLevel = 'premium'] = levels;
   const resultsPhrase =
@@ -92,7 +93,7 @@ export function UpgradeSheet({ navigation, route }: RootScreenProps<'UpgradeShee
           <ListItem
             key={level}
             title={LEVEL_LABELS[level]}
-            description={LEVEL_FEATURES[level]}
+            description={levelDescriptions[level]}
             value={
               <PlanPrice product={products?.[level]} isLoading={!products && !isUnreachable} />
             }

@@ -28,7 +28,7 @@ export function PrivacyScreen({ navigation }: RootScreenProps<'Privacy'>) {
       <TopAppBar title="Privacy" onNavigate={() => navigation.goBack()} />
       <ScrollView>
         <View style={styles.heading}>
-          <Headline text={'Your files never leave\nthis phone'} highlightedText="never leave" />
+          <Headline text={'Your files never leave this\u00a0phone'} highlightedText="never leave" />
           <AppText variant="bodyLarge" color="onSurfaceVariant">
             Unless you share them. Reading, indexing and searching happen here, even in airplane
             mode.
@@ -68,7 +68,7 @@ export function PrivacyScreen({ navigation }: RootScreenProps<'Privacy'>) {
 const styles = StyleSheet.create({
   heading: {
     gap: spacing.inline,
-    paddingTop: spacing.md,
+    paddingTop: spacing.sm,
     paddingBottom: spacing.inline,
     paddingHorizontal: gutters.heading,
   },

@@ -1,0 +1,15 @@
+import { expect, test } from '@playwright/test';
+
+import { DatabaseError } from '../../src/ports/Database';
+import { failCalls } from '../browser/support/interceptCalls';
+import { captureScreen } from './captureScreen';
+
+// Without the app fixture, which fails a test in which React logs an error.
+test('failed launch', async ({ page }) => {
+  await failCalls(page, () => true, new DatabaseError('other', 'unable to open database file'));
+
+  await page.goto('/');
+
+  await expect(page.getByRole('button', { name: 'Restart' })).toBeVisible();
+  await captureScreen(page, 'restart');
+});
