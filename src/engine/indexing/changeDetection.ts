@@ -32,7 +32,7 @@ export function planExtraction(file: FileMetadata, settings: IndexSettings): Ext
     : { skipReason: null, extractorVersion: format.extractorVersion };
 }
 
-export function hasFileChanged(file: FileMetadata, storedFile: FileMetadata): boolean {
+function hasFileChanged(file: FileMetadata, storedFile: FileMetadata): boolean {
   return file.sizeBytes !== storedFile.sizeBytes || file.modifiedAtMs !== storedFile.modifiedAtMs;
 }
 

@@ -41,7 +41,7 @@ export interface DocumentOutline {
   readonly pages: readonly DocumentPage[];
 }
 
-export interface RowWindow {
+interface RowWindow {
   readonly offset: number;
   readonly limit: number;
 }
