@@ -1,4 +1,4 @@
-import { strToU8, zipSync, type Zippable } from 'fflate';
+import { strFromU8, strToU8, unzipSync, zipSync, type Zippable } from 'fflate';
 
 /** The content of each part, by part name. */
 export type Parts = Readonly<Record<string, string | Uint8Array>>;
@@ -14,4 +14,27 @@ export function buildZip(parts: Parts): Uint8Array {
     entries[partName] = [typeof content === 'string' ? strToU8(content) : content, { level }];
   }
   return zipSync(entries, { mtime: MODIFIED_AT });
+}
+
+/** Returns a copy of an archive of text parts, with the parts that `editParts` returns. */
+export function editZip(
+  archive: Uint8Array,
+  editParts: (parts: Readonly<Record<string, string>>) => Parts,
+): Uint8Array {
+  const entries = Object.entries(unzipSync(archive));
+  return buildZip(
+    editParts(Object.fromEntries(entries.map(([name, bytes]) => [name, strFromU8(bytes)]))),
+  );
+}
+
+/** Returns a copy of an archive of text parts, with `editPart` applied to each. */
+export function editEachPart(
+  archive: Uint8Array,
+  editPart: (text: string, partIndex: number) => string | Uint8Array,
+): Uint8Array {
+  return editZip(archive, (parts) =>
+    Object.fromEntries(
+      Object.entries(parts).map(([name, text], index) => [name, editPart(text, index)]),
+    ),
+  );
 }

@@ -66,7 +66,7 @@ function detectEncoding(bytes: Uint8Array): string {
   const sampleStart = firstNonAsciiIndex - (firstNonAsciiIndex % SAMPLE_ALIGNMENT);
   const { encoding, mimeType } = detect(bytes.subarray(sampleStart, sampleStart + SAMPLE_LENGTH), {
     detectEncodings: Object.keys(ENCODING_LABELS),
-    excludeEncodings: bytes.length < SHORT_TEXT_LENGTH ? ['windows-1250'] : [],
+    excludeEncodings: bytes.length < SHORT_TEXT_LENGTH ? ['windows-1250'] : undefined,
   });
   const label = ENCODING_LABELS[encoding?.toLowerCase() ?? ''];
   if (label === undefined) {
