@@ -42,7 +42,6 @@ export function SearchPane(props: SearchPaneProps) {
 
 function ReadyContent(props: SearchPaneProps) {
   const results = useSearchState(getCurrentResults);
-  const isSearching = useSearchState((state) => state.phase === 'searching');
   const hasIndex = useStore(useRuntime().indexManager.store, (state) => state.hasIndex);
 
   if (results && results.counts.unfilteredCount > 0) {
@@ -54,7 +53,7 @@ function ReadyContent(props: SearchPaneProps) {
   if (results) {
     return <NoResults resultSet={results.resultSet} />;
   }
-  return isSearching ? null : <IdlePane onFocusField={props.onFocusField} />;
+  return <IdlePane onFocusField={props.onFocusField} />;
 }
 
 interface PhaseOverlayProps {

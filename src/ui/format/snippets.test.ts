@@ -1,4 +1,9 @@
-import { formatSnippet, trimLeadingContext, type SnippetContent } from './snippets';
+import {
+  formatSnippet,
+  trimLeadingContext,
+  trimPartialWords,
+  type SnippetContent,
+} from './snippets';
 
 /** Highlights each "deposit" in `text`. */
 function buildSnippet(text: string, overrides: Partial<SnippetContent> = {}): SnippetContent {
@@ -51,4 +56,23 @@ test('highlights cover the same text after leading context is trimmed', () => {
   const snippet = trimLeadingContext(buildSnippet(`${'word '.repeat(12)}deposit and deposit`));
 
   expect(listHighlightedTexts(snippet)).toEqual(['deposit', 'deposit']);
+});
+
+test.each([
+  { text: 'ant pays a deposit of $1,8', expected: '…pays a deposit of…' },
+  { text: ' pays a deposit today ', expected: '…pays a deposit today…' },
+  { text: 's a deposit today. Th', expected: '…a deposit today…' },
+  { text: 'redeposited', expected: '…redeposited…' },
+  { text: '保証金 deposit 一万円', expected: '…保証金 deposit 一万円…' },
+])('without partial words, the clipped text "$text" reads "$expected"', ({ text, expected }) => {
+  const snippet = buildSnippet(text, { isStartClipped: true, isEndClipped: true });
+
+  const formattedSnippet = formatSnippet(trimPartialWords(snippet));
+
+  expect(formattedSnippet.text).toBe(expected);
+  expect(listHighlightedTexts(formattedSnippet)).toEqual(['deposit']);
+});
+
+test('a snippet that is not clipped keeps its first and last words', () => {
+  expect(trimPartialWords(buildSnippet('a deposit of')).text).toBe('a deposit of');
 });

@@ -44,6 +44,27 @@ export function trimLeadingContext(snippet: SnippetContent): SnippetContent {
   };
 }
 
+/** Drops the word at each clipped end, which can be a fragment. Never drops part of a highlight. */
+export function trimPartialWords(snippet: SnippetContent): SnippetContent {
+  const { text, highlights, isStartClipped, isEndClipped } = snippet;
+  const leadingContext = text.slice(0, highlights[0]?.start);
+  const trailingContext = text.slice(highlights.at(-1)?.end);
+  const startLength = isStartClipped ? getPartialWordLength(leadingContext, /^\S+(?=\s)/) : 0;
+  // The ellipsis also takes the place of the punctuation before it.
+  const endLength = isEndClipped ? getPartialWordLength(trailingContext, /[.,;:]?\s\S*$/) : 0;
+  return {
+    ...snippet,
+    text: text.slice(startLength, text.length - endLength),
+    highlights: shiftRanges(highlights, -startLength),
+  };
+}
+
+/** Returns 0 for a long or full-width run, which is more than one word. */
+function getPartialWordLength(context: string, pattern: RegExp): number {
+  const word = pattern.exec(context)?.[0] ?? '';
+  return word.length > MAX_PARTIAL_WORD_LENGTH || FULL_WIDTH_PATTERN.test(word) ? 0 : word.length;
+}
+
 /** Tabs separate table cells, unless they indent a line. In a table, so do line breaks. */
 function collapseWhitespace(text: string, isTable: boolean): string {
   return text.replace(/\s+/g, (run) => (isTable && /[\t\n]/.test(run) ? DETAIL_SEPARATOR : ' '));

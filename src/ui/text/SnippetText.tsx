@@ -1,4 +1,9 @@
-import { formatSnippet, trimLeadingContext, type SnippetContent } from '../format';
+import {
+  formatSnippet,
+  trimLeadingContext,
+  trimPartialWords,
+  type SnippetContent,
+} from '../format';
 import type { AppTextProps } from './AppText';
 import { getTextAlignment } from './getTextAlignment';
 import { HighlightedText } from './HighlightedText';
@@ -17,7 +22,8 @@ export function SnippetText({
   style,
   ...textProps
 }: SnippetTextProps) {
-  const { text, highlights } = formatSnippet(isCollapsed ? trimLeadingContext(snippet) : snippet);
+  const content = trimPartialWords(snippet);
+  const { text, highlights } = formatSnippet(isCollapsed ? trimLeadingContext(content) : content);
   return (
     <HighlightedText
       numberOfLines={isCollapsed ? COLLAPSED_LINE_COUNT : undefined}

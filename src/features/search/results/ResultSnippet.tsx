@@ -11,7 +11,11 @@ interface ResultSnippetProps {
 /** Prose, or for Grep a line of code after its number. */
 export function ResultSnippet({ snippet, isCollapsed }: ResultSnippetProps) {
   if (snippet.lineNumber === null) {
-    return <SnippetText snippet={snippet} isCollapsed={isCollapsed} />;
+    return (
+      <View style={styles.clip}>
+        <SnippetText snippet={snippet} isCollapsed={isCollapsed} style={styles.clippedText} />
+      </View>
+    );
   }
   return (
     <View style={styles.line}>
@@ -29,6 +33,9 @@ export function ResultSnippet({ snippet, isCollapsed }: ResultSnippetProps) {
 }
 
 const styles = StyleSheet.create({
+  // A highlight is taller than its line, so one on a truncated line would show as a thin rule.
+  clip: { marginBottom: 1, overflow: 'hidden' },
+  clippedText: { marginBottom: -1 },
   line: { flexDirection: 'row', gap: spacing.md },
   lineNumber: { minWidth: 34, textAlign: 'right' },
   lineText: { flex: 1 },

@@ -17,7 +17,7 @@ import {
   SKIP_REASON_ICONS,
   spacing,
 } from '../../../ui';
-import { formatSnippet } from '../../../ui/format';
+import { formatSnippet, trimPartialWords } from '../../../ui/format';
 import { describeResult } from './describeResult';
 import { ResultSnippet } from './ResultSnippet';
 
@@ -47,7 +47,7 @@ export function ResultSummary({
   const context = { hitCount, volumes, currentTimeMs };
   const { hitLabel, directory, details, note } = describeResult(item, context);
   const snippet = hasSnippet ? item.snippet : null;
-  const snippetText = snippet && formatSnippet(snippet).text;
+  const snippetText = snippet && formatSnippet(trimPartialWords(snippet)).text;
   const labelParts = [item.name, hitLabel, snippetText, note, directory, details];
 
   return (

@@ -145,7 +145,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'flex-end',
-    paddingTop: spacing.inline,
+    paddingTop: spacing.sm,
     paddingStart: gutters.row,
     paddingEnd: spacing.xs,
     borderBottomWidth: 1,

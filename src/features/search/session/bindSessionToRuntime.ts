@@ -1,4 +1,4 @@
-import { throttle } from 'es-toolkit/function';
+import { debounce, throttle } from 'es-toolkit/function';
 
 import {
   isFeatureAllowed,
@@ -11,6 +11,7 @@ import type { SearchSession } from './SearchSession';
 
 /** A batch of file actions reports every file. */
 const SYNC_THROTTLE_MS = 300;
+const CHECK_DEBOUNCE_MS = 1000;
 
 const FINAL_JOB_STATES: readonly IndexJobState[] = ['done', 'cancelled', 'failed'];
 
@@ -20,6 +21,8 @@ export function bindSessionToRuntime(
   { engine, subscription }: Pick<Runtime, 'engine' | 'subscription'>,
 ): () => void {
   const syncResults = throttle(() => void session.syncResults(), SYNC_THROTTLE_MS);
+  // A copied or modified file can be a new result.
+  const checkForChanges = debounce(() => void session.checkForChanges(), CHECK_DEBOUNCE_MS);
 
   function handleJobChange(job: IndexJob, previousJob: IndexJob): void {
     if (job.state !== previousJob.state && FINAL_JOB_STATES.includes(job.state)) {
@@ -38,10 +41,12 @@ export function bindSessionToRuntime(
 
   const cleanups = [
     engine.indexer.addFileChangeListener(syncResults),
+    engine.indexer.addFileChangeListener(checkForChanges),
     engine.indexer.jobStore.subscribe(handleJobChange),
     engine.resetCountStore.subscribe(session.resetResults),
     subscription.store.subscribe(({ level }) => removeLockedFeatures(level)),
     syncResults.cancel,
+    checkForChanges.cancel,
     session.resetResults,
   ];
   return () => cleanups.forEach((cleanup) => cleanup());

@@ -14,6 +14,8 @@ import { getCurrentResults, type SearchState } from './SearchState';
 
 type Update = (results: LoadedResults) => Promise<LoadedResults>;
 
+export type ResultUpdater = ReturnType<typeof createResultUpdater>;
+
 export function createResultUpdater(
   store: StoreApi<SearchState>,
   recordError: (error: unknown) => void,

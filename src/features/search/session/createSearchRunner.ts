@@ -11,8 +11,6 @@ export interface SearchRunner {
   /** The results of `search` replace the entries of the result stack from `startIndex` on. */
   startSearch(startIndex: number, search: Search): void;
   cancelSearch(): void;
-  /** Aborted by the next start or cancellation. */
-  getSignal(): AbortSignal;
   waitUntilIdle(): Promise<void>;
 }
 
@@ -55,7 +53,6 @@ export function createSearchRunner(
       latestRun = runSearch(startIndex, search, controller.signal);
     },
     cancelSearch,
-    getSignal: () => controller.signal,
     async waitUntilIdle() {
       let awaitedRun;
       while (awaitedRun !== latestRun) {

@@ -9,10 +9,10 @@ import type { SearchEngine } from '../../../engine/search/SearchEngine';
 import type { Clock } from '../../../ports/Clock';
 import type { SearchHistory } from '../../../user-data/createSearchHistory';
 import { isPatternSyntax } from '../query/syntaxes';
+import { createIndexSync } from './createIndexSync';
 import { createResultUpdater } from './createResultUpdater';
 import { createSearchRunner } from './createSearchRunner';
-import { findResultChanges } from './findResultChanges';
-import { DEFAULT_VIEW, releaseResults, repeatSearches, searchFiles } from './loadResults';
+import { DEFAULT_VIEW, releaseResults, searchFiles } from './loadResults';
 import type { QueryOptions, SearchSession } from './SearchSession';
 import { INITIAL_SEARCH_STATE, type SearchState } from './SearchState';
 
@@ -32,6 +32,7 @@ export function createSearchSession({
   const store = createStore(() => INITIAL_SEARCH_STATE);
   const runner = createSearchRunner(store, recordError);
   const updater = createResultUpdater(store, recordError);
+  const { cancelCheck, ...syncActions } = createIndexSync({ searchEngine, store, runner, updater });
   store.subscribe(releaseDroppedResults);
 
   function interruptSearch(changes: Partial<SearchState>): void {
@@ -65,10 +66,14 @@ export function createSearchSession({
       replacedResults?.resultSet.query.text === query.text ? replacedResults.view : DEFAULT_VIEW;
     const request = { query, view, parent: resultStack[scopeDepth - 1] };
     runner.startSearch(scopeDepth, async (signal) => [
-      await searchFiles(searchEngine, request, signal),
+      await searchFiles(searchEngine, request, { signal }),
     ]);
-    searchHistory
-      .addEntry({ query, mode, searchedAtMs: clock.getCurrentTimeMs() })
+
+    // Recording the entry any sooner would reorder the suggestions that are still on screen.
+    const entry = { query, mode, searchedAtMs: clock.getCurrentTimeMs() };
+    runner
+      .waitUntilIdle()
+      .then(() => searchHistory.addEntry(entry))
       .catch(recordError);
   }
 
@@ -103,35 +108,8 @@ export function createSearchSession({
     }
   }
 
-  function refreshResults(): void {
-    const { resultStack } = store.getState();
-    runner.startSearch(0, (signal) => repeatSearches(searchEngine, resultStack, signal));
-  }
-
-  async function syncResults(): Promise<void> {
-    // A running search can have read the index before the change.
-    await runner.waitUntilIdle();
-    await updater.syncEntries();
-  }
-
-  async function checkForChanges(): Promise<void> {
-    await syncResults();
-    const { resultStack } = store.getState();
-    const signal = runner.getSignal();
-    // The user did not ask for this search, and the results stay usable without it.
-    const changes = await findResultChanges(searchEngine, resultStack, signal).catch(() => null);
-    if (signal.aborted) {
-      return;
-    }
-    const isListEmpty = resultStack.at(-1)?.counts.totalCount === 0;
-    if (changes && isListEmpty && store.getState().phase === 'ready') {
-      refreshResults();
-    } else {
-      store.setState({ pendingChanges: changes });
-    }
-  }
-
   function resetResults(): void {
+    cancelCheck();
     interruptSearch({ resultStack: [], scopeDepth: 0, pendingChanges: null });
   }
 
@@ -153,9 +131,7 @@ export function createSearchSession({
     returnToResults,
     changeView: (changes) => runner.waitUntilIdle().then(() => updater.changeView(changes)),
     loadNextPage: updater.loadNextPage,
-    syncResults,
-    checkForChanges,
-    refreshResults,
+    ...syncActions,
     resetResults,
   };
 }

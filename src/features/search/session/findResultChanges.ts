@@ -14,12 +14,13 @@ export async function findResultChanges(
     return null;
   }
 
-  const newStack = await repeatSearches(searchEngine, resultStack, signal);
+  const options = { pageCount: 0, signal };
+  const newStack = await repeatSearches(searchEngine, resultStack, options);
   newStack.forEach(releaseResults);
 
   // Totals alone would miss one file that starts to match while another stops.
   const request = { query: results.resultSet.query, view: results.view, parent: results };
-  const retainedResults = await searchFiles(searchEngine, request, signal);
+  const retainedResults = await searchFiles(searchEngine, request, options);
   releaseResults(retainedResults);
 
   const retainedCount = retainedResults.counts.totalCount;

@@ -31,6 +31,12 @@ interface SearchRequest {
   readonly parent: LoadedResults | undefined;
 }
 
+interface LoadOptions {
+  /** The default is 1. With 0, only the counts are loaded. */
+  readonly pageCount?: number;
+  readonly signal?: AbortSignal;
+}
+
 export function countPages(resultCount: number): number {
   return Math.ceil(resultCount / RESULT_PAGE_SIZE);
 }
@@ -38,7 +44,7 @@ export function countPages(resultCount: number): number {
 export async function loadResults(
   resultSet: ResultSet,
   view: ResultView,
-  { pageCount = 1, signal }: { pageCount?: number; signal?: AbortSignal } = {},
+  { pageCount = 1, signal }: LoadOptions = {},
 ): Promise<LoadedResults> {
   const counts = await resultSet.countResults(view.filter);
   const lastPageNumber = Math.min(pageCount, countPages(counts.totalCount));
@@ -49,18 +55,17 @@ export async function loadResults(
   return { resultSet, view, counts, items, hasPageError: false };
 }
 
-/** Runs the search and loads its first page. */
 export async function searchFiles(
   searchEngine: SearchEngine,
   { query, view, parent }: SearchRequest,
-  signal: AbortSignal,
+  options: LoadOptions,
 ): Promise<LoadedResults> {
   const resultSet = await searchEngine.runSearch(query, {
     parent: parent && { resultSet: parent.resultSet, filter: parent.view.filter },
-    signal,
+    signal: options.signal,
   });
   try {
-    return await loadResults(resultSet, view, { signal });
+    return await loadResults(resultSet, view, options);
   } catch (error) {
     releaseResults({ resultSet });
     throw error;
@@ -71,13 +76,13 @@ export async function searchFiles(
 export async function repeatSearches(
   searchEngine: SearchEngine,
   resultStack: readonly LoadedResults[],
-  signal: AbortSignal,
+  options: LoadOptions,
 ): Promise<LoadedResults[]> {
   const newStack: LoadedResults[] = [];
   try {
     for (const { resultSet, view } of resultStack) {
       const request = { query: resultSet.query, view, parent: newStack.at(-1) };
-      newStack.push(await searchFiles(searchEngine, request, signal));
+      newStack.push(await searchFiles(searchEngine, request, options));
     }
     return newStack;
   } catch (error) {
