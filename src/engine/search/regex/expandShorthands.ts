@@ -1,7 +1,5 @@
 /** Rewrites `\w` and `\s`, which are ASCII-only in RE2, so that they work in every script. */
 
-import { RE2JS } from 're2js';
-
 import { tokenizePattern, type PatternToken } from './tokenizePattern';
 
 /** The members of a class, valid both in RE2 and in a built-in `RegExp` with the `u` flag. */
@@ -21,15 +19,12 @@ const MEMBERS_BY_SHORTHAND = new Map([
   ],
 ]);
 
-/** `source` must be valid. The result holds no `\Q...\E`, so it can be embedded in a group. */
+/** `source` must be valid. */
 export function expandShorthands(source: string): string {
   return tokenizePattern(source).map(expandToken).join('');
 }
 
-function expandToken({ kind, text }: PatternToken): string {
-  if (kind === 'quotation') {
-    return RE2JS.quote(text.replace(/^\\Q|\\E$/g, ''));
-  }
+function expandToken({ text }: PatternToken): string {
   if (text.startsWith('[')) {
     return text.replace(/\\[^]/g, (escape) => MEMBERS_BY_SHORTHAND.get(escape) ?? escape);
   }

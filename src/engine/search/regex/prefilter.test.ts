@@ -158,3 +158,15 @@ describe.each(fc.sample(fc.noBias(documentsArbitrary), { seed: SEED, numRuns: 1 
     });
   },
 );
+
+test('the vocabulary does not hide a literal that a cut divides', async () => {
+  const start = MAX_CHUNK_LENGTH - 3;
+  const { engine } = await createIndexedEngine({
+    ...PADDING_FILES,
+    'a.txt': `${'x'.repeat(start)}needle\n`,
+  });
+
+  const [result] = await searchPattern(engine.searchEngine, buildPatternQuery('needle'));
+
+  expect(result?.hits).toEqual([{ start, end: start + 6 }]);
+});

@@ -46,6 +46,10 @@ export function* scanText(pattern: Pattern, window: TextWindow): Generator<TextR
   );
 
   for (const segment of listSegments(pattern, text, hitStartRange)) {
+    if (isRejectedByDfa(pattern.program, text, segment)) {
+      yield null;
+      continue;
+    }
     let start = segment.start;
     while (start < segment.end) {
       const match = yield* findMatch(machine, { start, end: segment.end });
@@ -67,9 +71,7 @@ function* listSegments(
 ): Generator<TextRange> {
   let segment = findSegment(pattern, text, startRange.start);
   while (segment && segment.start < startRange.end) {
-    if (!isRejectedByDfa(pattern.program, text, segment)) {
-      yield segment;
-    }
+    yield segment;
     segment = findSegment(pattern, text, getNextOffset(text, segment.end));
   }
 }

@@ -56,6 +56,17 @@ test.each([
   },
 );
 
+test.each(['a.txt', 'z.txt'])('one long file, %s, does not decide the spelling', async (name) => {
+  const files = { 'm.txt': 'the end of the day', 'n.txt': 'the cat and the dog' };
+
+  const completions = await completeInFiles(
+    { ...files, [name]: `thé ${'-'.repeat(3000)}\n`.repeat(10) },
+    'th',
+  );
+
+  expect(completions).toEqual([{ text: 'the', fileCount: 3 }]);
+});
+
 test.each(['', '"', 'a b', 'a*', '合'])('the prefix "%s" has no completions', async (prefix) => {
   expect(await completeInFiles({ 'a.txt': 'a b abc 合同书' }, prefix)).toEqual([]);
 });

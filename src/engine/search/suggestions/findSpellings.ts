@@ -6,7 +6,7 @@ import { foldCase, foldText, getOriginalRange } from '../../analysis/foldText';
 import { yieldIfDue } from '../../scheduling';
 import { readSampleChunks } from '../../storage/search/vocabulary';
 
-const SAMPLE_CHUNK_COUNT = 5;
+const SAMPLE_CHUNK_COUNT = 8;
 
 /** Soft hyphens and zero-width spaces are layout. Joiners are a part of Persian and Indic spelling. */
 const LINE_BREAK_HINT = /[\u00ad\u200b]/g;

@@ -1,7 +1,7 @@
 /** Lists the files and chunks that a pattern could match. Each statement reads a bounded range. */
 
 import type { Database } from '../../../ports/Database';
-import { getChunkId } from '../indexSchema';
+import { CHUNK_SEQUENCE_BITS, getChunkId } from '../indexSchema';
 import { embedSql, joinConditions, selectRows, sql, type SqlFragment } from './sql';
 
 const FILES_PER_PAGE = 2000;
@@ -101,7 +101,10 @@ export async function listChunkIdsWithTerms(
     sql`WITH cuts AS (
         SELECT id FROM chunks INDEXED BY chunks_ending_mid_line
         WHERE ${ENDS_MID_LINE} AND id BETWEEN ${firstId} AND ${lastId}
-        AND EXISTS (SELECT 1 FROM chunks AS next WHERE next.id = chunks.id + 1)
+        AND id + 1 < (
+          SELECT (contents.id << ${CHUNK_SEQUENCE_BITS}) + chunk_count FROM contents
+          WHERE contents.id = chunks.id >> ${CHUNK_SEQUENCE_BITS}
+        )
       )
       SELECT json_group_array(id ORDER BY id) AS chunkIds FROM (
         SELECT rowid AS id FROM chunk_index (${expression})

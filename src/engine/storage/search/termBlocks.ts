@@ -39,18 +39,20 @@ export async function refreshTermBlocks(writer: Database): Promise<void> {
 
 async function writeTermBlocks(writer: Database, lastContentId: number): Promise<void> {
   await writer.executeScript('DELETE FROM term_blocks');
-  // Each block starts after the last term of the previous one, so nothing is sorted.
+  // The steps alternate between a block and its last term, so the terms are read once and not sorted.
   await writer.runStatement(
-    `WITH RECURSIVE blocks (block) AS (
-      SELECT json_array('')
+    `WITH RECURSIVE steps (last_term, block) AS (
+      SELECT '', NULL
       UNION ALL
-      SELECT (
-        SELECT json_group_array(term)
-        FROM (SELECT term FROM terms WHERE term > block ->> '$[#-1]' LIMIT ?)
+      SELECT NULL, (
+        SELECT json_group_array(term) FROM (SELECT term FROM terms WHERE term > last_term LIMIT ?)
       )
-      FROM blocks WHERE block <> json_array()
+      FROM steps WHERE last_term IS NOT NULL
+      UNION ALL
+      SELECT block ->> '$[#-1]', NULL FROM steps WHERE block IS NOT NULL
     )
-    INSERT INTO term_blocks (last_content_id, terms) SELECT ?, block FROM blocks`,
+    INSERT INTO term_blocks (last_content_id, terms)
+    SELECT ?, block FROM steps WHERE block IS NOT NULL`,
     [TERMS_PER_BLOCK, lastContentId],
   );
 }

@@ -73,7 +73,7 @@ export function countTermFiles(
         SELECT value AS term, (
           SELECT count(*) FROM (
             SELECT id FROM files WHERE content_id IN (
-              SELECT rowid >> ${CHUNK_SEQUENCE_BITS} FROM chunk_index ('"' || value || '"')
+              SELECT DISTINCT rowid >> ${CHUNK_SEQUENCE_BITS} FROM chunk_index ('"' || value || '"')
             )
             UNION
             SELECT id FROM names WHERE instr(name, value) AND (
@@ -88,19 +88,31 @@ export function countTermFiles(
   );
 }
 
-/** Reads the text of the first live chunks that hold each term. */
+/**
+ * Reads live chunks that hold each term. The samples start at evenly spaced content IDs, so that one
+ * French file does not decide that `the` is written `thé`.
+ */
 export function readSampleChunks(
   database: Database,
   terms: readonly string[],
   maxCountPerTerm: number,
 ): Promise<{ term: string; text: string }[]> {
+  const fractions = Array.from({ length: maxCountPerTerm }, (_, index) => index / maxCountPerTerm);
   return selectRows(
     database,
-    sql`SELECT value AS term, text FROM json_each(${JSON.stringify(terms)})
+    sql`WITH starts AS MATERIALIZED (
+        SELECT CAST(min_id + value * (max_id + 1 - min_id) AS INTEGER) AS first_content_id
+        FROM json_each(${JSON.stringify(fractions)}),
+          (SELECT min(id) AS min_id FROM contents), (SELECT max(id) AS max_id FROM contents)
+      )
+      SELECT value AS term, text FROM json_each(${JSON.stringify(terms)})
       CROSS JOIN chunks ON chunks.id IN (
-        SELECT chunk_index.rowid FROM chunk_index ('body: "' || value || '"')
-        CROSS JOIN files ON content_id = chunk_index.rowid >> ${CHUNK_SEQUENCE_BITS}
-        LIMIT ${maxCountPerTerm}
+        SELECT (
+          SELECT chunk_index.rowid FROM chunk_index ('body: "' || value || '"')
+          CROSS JOIN files ON content_id = chunk_index.rowid >> ${CHUNK_SEQUENCE_BITS}
+          WHERE chunk_index.rowid >= first_content_id << ${CHUNK_SEQUENCE_BITS}
+        )
+        FROM starts
       )`,
   );
 }
