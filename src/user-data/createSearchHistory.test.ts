@@ -1,14 +1,6 @@
+import { buildHistoryEntry } from '../../test/support/buildHistoryEntry';
 import { openTestUserData } from '../../test/support/openTestUserData';
 import { createSearchHistory, type HistoryEntry } from './createSearchHistory';
-
-function buildEntry(text: string, overrides: Partial<HistoryEntry> = {}): HistoryEntry {
-  return {
-    query: { text, syntax: 'simple', caseSensitive: false, maxTokenGap: 5 },
-    mode: 'full',
-    searchedAtMs: 0,
-    ...overrides,
-  };
-}
 
 async function createHistory(entries: readonly HistoryEntry[]) {
   const history = createSearchHistory(await openTestUserData());
@@ -19,30 +11,30 @@ async function createHistory(entries: readonly HistoryEntry[]) {
 }
 
 test('a repeated query moves to the top with its new options', async () => {
-  const { history } = await createHistory([buildEntry('rent'), buildEntry('lease')]);
+  const { history } = await createHistory([buildHistoryEntry('rent'), buildHistoryEntry('lease')]);
 
-  await history.addEntry(buildEntry('rent', { mode: 'brief' }));
+  await history.addEntry(buildHistoryEntry('rent', { mode: 'brief' }));
 
   expect(history.store.getState()).toEqual([
-    buildEntry('rent', { mode: 'brief' }),
-    buildEntry('lease'),
+    buildHistoryEntry('rent', { mode: 'brief' }),
+    buildHistoryEntry('lease'),
   ]);
 });
 
 test('the 101st query evicts the oldest', async () => {
   const texts = Array.from({ length: 101 }, (_, index) => `query ${index}`);
 
-  const { listTexts } = await createHistory(texts.map((text) => buildEntry(text)));
+  const { listTexts } = await createHistory(texts.map((text) => buildHistoryEntry(text)));
 
   expect(listTexts()).toEqual(texts.slice(1).reverse());
 });
 
 test('a restored entry returns to its former index', async () => {
-  const removedEntry = buildEntry('second', { searchedAtMs: 2 });
+  const removedEntry = buildHistoryEntry('second', { searchedAtMs: 2 });
   const { history, listTexts } = await createHistory([
-    buildEntry('first', { searchedAtMs: 1 }),
+    buildHistoryEntry('first', { searchedAtMs: 1 }),
     removedEntry,
-    buildEntry('third', { searchedAtMs: 3 }),
+    buildHistoryEntry('third', { searchedAtMs: 3 }),
   ]);
   await history.removeEntry(removedEntry);
 
@@ -52,7 +44,7 @@ test('a restored entry returns to its former index', async () => {
 });
 
 test('an invalid entry is dropped and the others are kept', async () => {
-  const { listTexts } = await createHistory([buildEntry('rent'), buildEntry('')]);
+  const { listTexts } = await createHistory([buildHistoryEntry('rent'), buildHistoryEntry('')]);
 
   expect(listTexts()).toEqual(['rent']);
 });
