@@ -11,13 +11,15 @@ import { detect } from 'jschardet';
 import { ExtractionError } from '../ExtractionError';
 import type { ByteSlice } from './readSlices';
 
-/** The WHATWG label of each encoding that jschardet may name. */
+/**
+ * The WHATWG label of each encoding that jschardet may name. Windows-1250 and Windows-874 are
+ * absent, because it then names them for Western text too, and `Peña` becomes `Peńa`.
+ */
 const ENCODING_LABELS: Readonly<Record<string, string>> = {
   ascii: 'windows-1252',
   'utf-8': 'utf-8',
   'utf-16-be': 'utf-16be',
   'utf-16-le': 'utf-16le',
-  'windows-1250': 'windows-1250',
   'windows-1251': 'windows-1251',
   'windows-1252': 'windows-1252',
   'windows-1253': 'windows-1253',
@@ -25,7 +27,6 @@ const ENCODING_LABELS: Readonly<Record<string, string>> = {
   'windows-1255': 'windows-1255',
   'windows-1256': 'windows-1256',
   'koi8-r': 'koi8-r',
-  cp874: 'windows-874',
   gb18030: 'gb18030',
   big5: 'big5',
   cp932: 'shift_jis',
@@ -33,12 +34,11 @@ const ENCODING_LABELS: Readonly<Record<string, string>> = {
   cp949: 'euc-kr',
 };
 
-const DECLARATION_SEARCH_LENGTH = 64 * 1024;
-const SAMPLE_LENGTH = 16 * 1024;
-/** The sample starts at a multiple of this, which keeps some context and UTF-16's alignment. */
-const SAMPLE_ALIGNMENT = 1024;
-/** In shorter text, jschardet takes Western words such as "naïve" for Central European ones. */
-const SHORT_TEXT_LENGTH = 150;
+const EXAMINED_LENGTH = 64 * 1024;
+
+const DIGITS_AND_PUNCTUATION = /[\t\r\n -?]{2,}/g;
+const ASCII_RUN = /[\t\r\n -~]+/g;
+const CONTEXT_LENGTH = 16;
 
 /** Returns a stateful decoder for `failedSlice` and the slices after it. */
 export function createLegacyDecoder(
@@ -55,19 +55,15 @@ export function createLegacyDecoder(
 }
 
 function findDeclaredEncoding(bytes: Uint8Array, pattern: RegExp | undefined): string | null {
-  const label = pattern?.exec(isomorphicDecode(bytes.subarray(0, DECLARATION_SEARCH_LENGTH)))?.[1];
+  const label = pattern?.exec(isomorphicDecode(bytes.subarray(0, EXAMINED_LENGTH)))?.[1];
   const encoding = label === undefined ? null : normalizeEncoding(label);
   // UTF-8 has failed, and in UTF-16 the declaration would not have been readable as ASCII.
   return encoding?.startsWith('utf-') || encoding === 'replacement' ? null : encoding;
 }
 
 function detectEncoding(bytes: Uint8Array): string {
-  const firstNonAsciiIndex = bytes.findIndex((byte) => byte === 0 || byte > 0x7f);
-  const sampleStart = firstNonAsciiIndex - (firstNonAsciiIndex % SAMPLE_ALIGNMENT);
-  const { encoding, mimeType } = detect(bytes.subarray(sampleStart, sampleStart + SAMPLE_LENGTH), {
-    detectEncodings: Object.keys(ENCODING_LABELS),
-    excludeEncodings: bytes.length < SHORT_TEXT_LENGTH ? ['windows-1250'] : undefined,
-  });
+  const sample = selectSample(isomorphicDecode(bytes.subarray(0, EXAMINED_LENGTH)));
+  const { encoding, mimeType } = detect(sample, { detectEncodings: Object.keys(ENCODING_LABELS) });
   const label = ENCODING_LABELS[encoding?.toLowerCase() ?? ''];
   if (label === undefined) {
     throw new ExtractionError(
@@ -76,4 +72,22 @@ function detectEncoding(bytes: Uint8Array): string {
     );
   }
   return label;
+}
+
+/**
+ * Keeps the non-ASCII bytes and the words next to them. Otherwise the ASCII of a source file or a
+ * CSV export outweighs its few accented or Cyrillic words.
+ */
+function selectSample(byteString: string): string {
+  // UTF-16 and binary data are recognized by the positions of their NUL bytes.
+  if (byteString.includes('\0')) {
+    return byteString;
+  }
+  return byteString
+    .replace(DIGITS_AND_PUNCTUATION, ' ')
+    .replace(ASCII_RUN, (run) =>
+      run.length > 2 * CONTEXT_LENGTH
+        ? run.slice(0, CONTEXT_LENGTH) + run.slice(-CONTEXT_LENGTH)
+        : run,
+    );
 }

@@ -55,11 +55,12 @@ export function createWordRules(buffer: TextBuffer): ElementRules {
  * mostly `w:instrText`, which has no rule, but the result of a field nested in the code is `w:t`.
  */
 function createRunTextRules(buffer: TextBuffer): ElementRules {
-  const openFields: ('code' | 'result')[] = [];
+  /** Per open field, whether the text at this point belongs to its code or to an outer field's. */
+  const openFields: boolean[] = [];
   return {
     'w:t': {
       onText(text) {
-        if (!openFields.includes('code')) {
+        if (openFields.at(-1) !== true) {
           buffer.appendText(text);
         }
       },
@@ -71,7 +72,7 @@ function createRunTextRules(buffer: TextBuffer): ElementRules {
           openFields.pop();
         }
         if (type !== 'end') {
-          openFields.push(type === 'begin' ? 'code' : 'result');
+          openFields.push(type === 'begin' || openFields.at(-1) === true);
         }
       },
     },
