@@ -20,6 +20,12 @@ test.each([
     padding: ' ',
     expectedHits: ['good', 'faith'],
   },
+  {
+    query: '"in good" faith ~1',
+    text: 'in |good faith',
+    padding: ' ',
+    expectedHits: ['in good', 'faith'],
+  },
   { query: 'e-mail', text: 'e-\n|mail', padding: ' ', expectedHits: ['e-\nmail'] },
   { query: '赔偿', text: '赔|偿', padding: '山', expectedHits: ['赔偿'] },
   { query: '赔偿', text: '赔\n|偿', padding: '山', expectedHits: ['赔\n偿'] },

@@ -78,6 +78,37 @@ test('a text is found by itself as a query, whatever its characters', async () =
   }
 });
 
+test('no query text causes a database error', async () => {
+  const { engine } = await createIndexedEngine({ 'a.txt': 'a 山 € *' });
+  const fragmentArbitrary = fc.constantFrom(
+    ...Array.from('a山€"*^-+:(){}[]% \0'),
+    ' ',
+    ' ~2',
+    ' OR ',
+    ' NOT ',
+  );
+  const queryArbitrary = fc
+    .tuple(
+      fc.string({ unit: fragmentArbitrary }),
+      fc.constantFrom('simple', 'logical', 'phrase', 'proximity'),
+    )
+    .map(([text, syntax]) => buildQuery(text, { syntax }))
+    .filter((query) => engine.searchEngine.validateQuery(query) === null);
+
+  const property = fc.asyncProperty(queryArbitrary, async (query) => {
+    await expect(readFirstPage(engine, query)).resolves.toBeDefined();
+  });
+  await fc.assert(property, { seed: SEED, numRuns: 400 });
+});
+
+test('a query over the length limit is rejected', async () => {
+  const { engine } = await createIndexedEngine({});
+
+  const error = engine.searchEngine.validateQuery(buildQuery('a'.repeat(MAX_QUERY_LENGTH + 1)));
+
+  expect(error?.code).toBe('query-too-long');
+});
+
 test.each([
   { description: 'nothing', text: '' },
   { description: 'quotes and invisible characters', text: '"" \u200b' },

@@ -40,6 +40,15 @@ test('a snippet does not split a surrogate pair', async () => {
   expect(snippets[0]?.text).toMatch(/^🚀+ fox 🚀+$/u);
 });
 
+test('a snippet does not separate a letter from its marks', async () => {
+  const { snippets } = await searchDocument(
+    `${'कि'.repeat(50)} fox ${'कि'.repeat(50)}`,
+    buildQuery('fox'),
+  );
+
+  expect(snippets[0]?.text).toMatch(/^(कि)+ fox (कि)+$/);
+});
+
 test.each([
   { distance: 119, expectedHighlightCounts: [2] },
   { distance: 120, expectedHighlightCounts: [1, 1] },

@@ -16,6 +16,7 @@ test.each([
     text: 'terminates the lease',
     expectedHits: ['terminates the lease'],
   },
+  { query: '"big app"*', text: 'big apple', expectedHits: ['big apple'] },
   { query: '#tag*', text: 'tags #tags', expectedHits: ['#tags'] },
   { query: '2*3', text: '2*3 23', expectedHits: ['2*3'] },
   { query: '*', text: '2*3', expectedHits: ['*'] },
@@ -49,6 +50,7 @@ test.each([
 
 test.each([
   { query: 'lease?!', text: 'lease', expectedHits: ['lease'] },
+  { query: '"the lease"?', text: 'the lease', expectedHits: ['the lease'] },
   { query: 'C++,', text: 'C++', expectedHits: ['C++'] },
   { query: '"yes, we can."', text: 'yes we can', expectedHits: ['yes we can'] },
   { query: '合同。', text: '合同', expectedHits: ['合同'] },
@@ -169,6 +171,7 @@ test.each([
   { query: '"new york" times', text: 'times in new york', expectedHits: ['times', 'new york'] },
   { query: 'red apple', text: 'red x y z red apple', expectedHits: ['red', 'apple'] },
   { query: 'price €', text: '€ 5 price x y €', expectedHits: ['€', 'price'] },
+  { query: '$ €', text: '$5 €', expectedHits: ['$', '€'] },
   { query: '北京 大学', text: '北京的大学', expectedHits: ['北京', '大学'] },
   { query: '北京 大学', text: '北京师范大学', expectedHits: [] },
   { query: '계약 보냈다', text: '계약서를 어제 보냈다', expectedHits: ['계약', '보냈다'] },

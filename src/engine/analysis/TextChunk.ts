@@ -22,7 +22,7 @@ export interface TextChunk {
 export interface AnalyzedChunk extends TextChunk {
   /** `text` in index form. */
   readonly body: string;
-  /** The tokens on both sides of the chunk's end, in index form. */
+  /** The tokens on both sides of the chunk's end, in index form, and then its indexed symbols. */
   readonly boundary: string;
   /**
    * The characters that folding wrote in place of others. A folded string without whitespace that has

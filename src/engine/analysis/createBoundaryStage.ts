@@ -4,7 +4,9 @@ import type { AnalyzedChunk } from './TextChunk';
 /** The tokens on each side of a boundary: the largest gap of a proximity query, and one term. */
 export const BOUNDARY_TOKEN_COUNT = 51;
 
-export type ChunkWithBody = Omit<AnalyzedChunk, 'boundary'>;
+export interface ChunkWithBody extends Omit<AnalyzedChunk, 'boundary'> {
+  readonly symbols: readonly string[];
+}
 
 const TERM = `[${TERM_CHARACTERS}]+`;
 const SEPARATOR = `[^${TERM_CHARACTERS}]`;
@@ -57,5 +59,7 @@ function appendTerms(boundary: OpenBoundary, terms: string): void {
 }
 
 function closeBoundary({ chunk, lastTerms, followingTerms }: OpenBoundary): AnalyzedChunk {
-  return { ...chunk, boundary: followingTerms === '' ? '' : `${lastTerms} ${followingTerms}` };
+  const { symbols, ...columns } = chunk;
+  const terms = followingTerms === '' ? [] : [lastTerms, followingTerms];
+  return { ...columns, boundary: [...terms, ...symbols].join(' ') };
 }

@@ -10,7 +10,7 @@ import type { TextSection } from '../extraction/Format';
 import { createBoundaryStage, type ChunkWithBody } from './createBoundaryStage';
 import { createTextSplitter } from './createTextSplitter';
 import { foldText, type FoldedText } from './foldText';
-import { LOOKAHEAD_LENGTH, toIndexForm } from './indexForm';
+import { listIndexedSymbols, LOOKAHEAD_LENGTH, toIndexForm } from './indexForm';
 import type { AnalyzedChunk, TextChunk } from './TextChunk';
 
 /** A chunk is returned once the tokens after it are known, so either method can return none. */
@@ -54,6 +54,7 @@ function createBodyStage() {
       outputs.push({
         ...chunk,
         body: toIndexForm(text, precedingText, followingText),
+        symbols: listIndexedSymbols(text),
         foldedCharacters: hasWholeWords ? listFoldedCharacters(foldedText) : null,
       });
       precedingText = text || precedingText;

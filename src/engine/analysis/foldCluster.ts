@@ -49,6 +49,14 @@ const BASE_LETTERS: Readonly<Record<string, string>> = {
   Ŧ: 'T',
   ς: 'σ',
   '\u0671': '\u0627',
+  // Historic shapes, which Unicode counts as case variants of these letters.
+  '\u1c80': 'в',
+  '\u1c81': 'д',
+  '\u1c82': 'о',
+  '\u1c83': 'с',
+  '\u1c84': 'т',
+  '\u1c85': 'т',
+  '\u1c86': 'ъ',
 };
 
 /** Whether `character` belongs to the cluster of the character before it. */

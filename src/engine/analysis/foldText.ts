@@ -31,6 +31,8 @@ const UNSTABLE_CODE_UNIT = new RegExp(
 const NON_ASCII_CODE_UNIT = /[\u0080-\uffff]/;
 const TRAILING_FORMAT_CHARACTERS = /\p{Cf}+$/u;
 
+const SPACE_CODE_POINT = 0x20;
+const MAX_ASCII_CODE_POINT = 0x7f;
 const MAX_CACHE_SIZE = 50_000;
 
 /** On Android, each `normalize` call crosses into Java. */
@@ -128,11 +130,11 @@ function findUnstableCluster(text: string, fromOffset: number): TextRange | null
   return { start, end };
 }
 
-/** Whether the character at `offset` belongs to the cluster before it. */
+/** Whether the character at `offset` belongs to the cluster before it. Whitespace starts none. */
 export function isInsideCluster(text: string, offset: number): boolean {
   return (
-    offset > 0 &&
-    text.charCodeAt(offset) > 0x7f &&
+    text.charCodeAt(offset) > MAX_ASCII_CODE_POINT &&
+    text.charCodeAt(offset - 1) > SPACE_CODE_POINT &&
     extendsCachedCluster(text.slice(offset, getNextOffset(text, offset)))
   );
 }

@@ -27,6 +27,9 @@ const UNSPACED_RUN_OR_CHARACTER = new RegExp(
   'g',
 );
 
+/** Currency signs, arrows, mathematical symbols and emoji, which SQL is slowest to scan for. */
+const INDEXED_SYMBOL = /[\u00a1-\u00bf×÷\u2020-\u2bff\ud83c-\ud83e][\udc00-\udfff]?/g;
+
 export const TERM_CHARACTERS = 'a-zA-Z0-9\\u0080-\\uffff';
 const TERM = new RegExp(`[${TERM_CHARACTERS}]+`, 'g');
 
@@ -66,6 +69,12 @@ function getUnspacedTerm(text: string, start: number, end: number): string {
   return isWrappingLineBreak(text, end)
     ? character + text.slice(end + 1, getNextOffset(text, end + 1))
     : character;
+}
+
+/** Returns the distinct symbols of folded `text` that are terms, without a position, in the index. */
+export function listIndexedSymbols(text: string): string[] {
+  const characters = isAscii(text) ? [] : [...new Set(text.match(INDEXED_SYMBOL))];
+  return characters.filter((character) => getClassAt(character, 0) === 'separator');
 }
 
 export function listTerms(indexForm: string): string[] {

@@ -1,14 +1,14 @@
 import { getClassAt, skipClass } from '../analysis/characterClasses';
 import { foldCase, foldText } from '../analysis/foldText';
 import type { Gap, PhraseNode, Segment } from './QueryNode';
-import { replaceQuotesWithSpaces } from './splitQuery';
+import { removeQuotes, WORD_ENDING } from './splitQuery';
 
 export const MIN_INSIDE_NAME_LENGTH = 3;
 
 /** Replaces a prefix's `*`, which elsewhere is a symbol. Folding removes it from all other text. */
 const PREFIX_MARKER = '\u2062';
 
-const WORD_ENDING = /[*\p{Terminal_Punctuation}]+$/u;
+const FINAL_WORD_ENDING = new RegExp(`${WORD_ENDING}$`, 'u');
 const ENDS_IN_LETTER = /[\p{L}\p{M}]$/u;
 const STARTS_WITH_LETTER = /^\p{L}/u;
 
@@ -19,7 +19,7 @@ interface PhraseOptions {
 
 /** Returns `null` if `text` has only quotes, whitespace and invisible characters. */
 export function parsePhrase(text: string, options: PhraseOptions): PhraseNode | null {
-  const foldedText = foldText(replaceQuotesWithSpaces(text)).text.trim();
+  const foldedText = foldText(removeQuotes(text)).text.trim();
   if (foldedText === '') {
     return null;
   }
@@ -38,7 +38,7 @@ export function parsePhrase(text: string, options: PhraseOptions): PhraseNode | 
 /** Drops sentence punctuation and marks a prefix. A word of symbols stays as it is. */
 function rewriteWordEnding(word: string): string {
   return skipClass(word, 0, 'separator') < word.length
-    ? word.replace(WORD_ENDING, (ending) => (ending.startsWith('*') ? PREFIX_MARKER : ''))
+    ? word.replace(FINAL_WORD_ENDING, (ending) => (ending.startsWith('*') ? PREFIX_MARKER : ''))
     : word;
 }
 

@@ -5,7 +5,7 @@ import { parsePhrase } from './parsePhrase';
 import { QueryError } from './QueryError';
 import type { PhraseNode, QueryNode } from './QueryNode';
 import { MAX_TOKEN_GAP, MIN_TOKEN_GAP, type QuerySyntax, type SearchQuery } from './SearchQuery';
-import { replaceQuotesWithSpaces, splitQuery } from './splitQuery';
+import { removeQuotes, splitQuery } from './splitQuery';
 
 export interface WordQuery extends SearchQuery {
   readonly syntax: Exclude<QuerySyntax, 'regex' | 'grep'>;
@@ -65,9 +65,7 @@ function parseProximityTerms(
   const typedPhrases = parseWords(text, caseSensitive);
   // Other search tools write a proximity query as `"red apple"~2`.
   const phrases =
-    typedPhrases.length === 1
-      ? parseWords(replaceQuotesWithSpaces(text), caseSensitive)
-      : typedPhrases;
+    typedPhrases.length === 1 ? parseWords(removeQuotes(text), caseSensitive) : typedPhrases;
   return phrases.length > 1 ? { kind: 'proximity', phrases, maxTokenGap } : (phrases[0] ?? null);
 }
 

@@ -11,15 +11,22 @@ export interface Lexeme {
 
 const QUOTES = '"“”„‟«»「」『』｢｣〝〞〟＂';
 
+/** What can follow a word without being a part of it: a prefix's star and sentence punctuation. */
+export const WORD_ENDING = '[*\\p{Terminal_Punctuation}]+';
+
 /** A quote that ends a word, as in `27" screen`, opens nothing. */
 const OPENING_QUOTE = `(?:(?<!\\S)[${QUOTES}]|[${QUOTES}](?=\\S))`;
 const QUOTED_TEXT = `${OPENING_QUOTE}[^${QUOTES}]*[${QUOTES}]`;
+const QUOTED_LEXEME = `(?<quoted>${QUOTED_TEXT}(?:${WORD_ENDING}(?![^\\s)]))?)`;
 const LOGICAL_WORD_CHARACTER = `(?:(?!${QUOTED_TEXT})[^\\s()（）])`;
 
+const QUOTE = new RegExp(`[${QUOTES}]`, 'g');
+const QUOTE_BEFORE_WORD_ENDING = new RegExp(`[${QUOTES}](?=${WORD_ENDING}(?!\\S))`, 'gu');
+
 const LEXEME_PATTERNS = {
-  simple: [`(?<quoted>${QUOTED_TEXT})`, `(?<word>(?:(?!${QUOTED_TEXT})\\S)+)`],
+  simple: [QUOTED_LEXEME, `(?<word>(?:(?!${QUOTED_TEXT})\\S)+)`],
   logical: [
-    `(?<quoted>${QUOTED_TEXT})`,
+    QUOTED_LEXEME,
     `(?<unclosedQuote>[${QUOTES}])`,
     `(?<operator>AND|OR|NOT)(?![^\\s()（）${QUOTES}])`,
     '(?<open>[(（])',
@@ -30,7 +37,7 @@ const LEXEME_PATTERNS = {
 };
 
 export function splitQuery(text: string, syntax: keyof typeof LEXEME_PATTERNS): Lexeme[] {
-  const pattern = new RegExp(LEXEME_PATTERNS[syntax].join('|'), 'g');
+  const pattern = new RegExp(LEXEME_PATTERNS[syntax].join('|'), 'gu');
   return Array.from(text.matchAll(pattern), (match) => ({
     kind: LEXEME_KINDS.find((kind) => match.groups?.[kind] !== undefined) ?? 'word',
     text: match[0],
@@ -38,6 +45,7 @@ export function splitQuery(text: string, syntax: keyof typeof LEXEME_PATTERNS): 
   }));
 }
 
-export function replaceQuotesWithSpaces(text: string): string {
-  return text.replace(new RegExp(`[${QUOTES}]`, 'g'), ' ');
+/** A quote separates words, but not a word from its ending, as in `"big app"*` or `"lease"?`. */
+export function removeQuotes(text: string): string {
+  return text.replace(QUOTE_BEFORE_WORD_ENDING, '').replace(QUOTE, ' ');
 }

@@ -1,5 +1,6 @@
 import { alignToCodePoint } from '../analysis/characterClasses';
 import { countLineBreaks } from '../analysis/createTextSplitter';
+import { isInsideCluster } from '../analysis/foldText';
 import type { TextRange } from '../analysis/TextChunk';
 import type { Snippet } from './SearchEngine';
 import type { TextWindow } from './textWindows';
@@ -23,7 +24,7 @@ export interface SnippetSource {
 
 /** Returns the text that `cutSnippet` can need for a snippet that starts with `hit`. */
 export function getRequiredRange(hit: TextRange, style: SnippetStyle): TextRange {
-  const maxEnd = Math.max(hit.start + MAX_SNIPPET_LENGTH, clipHit(hit).end + CONTEXT_LENGTH);
+  const maxEnd = Math.max(hit.start + MAX_SNIPPET_LENGTH, getClippedEnd(hit) + CONTEXT_LENGTH);
   const minStart = hit.start - (style === 'line' ? MAX_SNIPPET_LENGTH : CONTEXT_LENGTH);
   // One more character on each side shows whether the snippet is clipped there.
   return { start: Math.max(minStart - 1, 0), end: maxEnd + 1 };
@@ -39,30 +40,33 @@ export function cutSnippet(
   const bounds = style === 'line' ? findLine(window, firstHit) : getWindowRange(window);
   const isWholeLine = style === 'line' && bounds.end - bounds.start <= MAX_SNIPPET_LENGTH;
   const contextLength = isWholeLine ? MAX_SNIPPET_LENGTH : CONTEXT_LENGTH;
-  const addContext = (hit: TextRange): TextRange => ({
-    start: Math.max(hit.start - contextLength, bounds.start),
-    end: Math.min(hit.end + contextLength, bounds.end),
-  });
 
-  const ownHits = [clipHit(firstHit)];
-  let range = addContext(clipHit(firstHit));
+  let lastHit = {
+    start: firstHit.start,
+    end: alignCut(window, getClippedEnd(firstHit), firstHit.end),
+  };
+  let range = addContext(lastHit, contextLength, bounds);
   let nextHit = hits[firstHitIndex + 1];
-  while (nextHit && nextHit.end <= bounds.end && canMerge(range, addContext(nextHit))) {
-    ownHits.push(nextHit);
-    range = { start: range.start, end: addContext(nextHit).end };
+  const ownHits = [lastHit];
+  while (
+    nextHit &&
+    nextHit.end <= bounds.end &&
+    canMerge(range, addContext(nextHit, contextLength, bounds))
+  ) {
+    lastHit = nextHit;
+    ownHits.push(lastHit);
+    range = addContext({ start: firstHit.start, end: lastHit.end }, contextLength, bounds);
     nextHit = hits[firstHitIndex + ownHits.length];
   }
 
   // Where merging stopped, the context ends before the neighbor's hit, which has no highlight here.
-  const start = alignOffset(window, Math.max(range.start, hits[firstHitIndex - 1]?.end ?? 0));
-  const end = alignOffset(window, Math.min(range.end, nextHit?.start ?? Infinity));
+  const previousHit = hits[firstHitIndex - 1];
+  const start = alignCut(window, Math.max(range.start, previousHit?.end ?? 0), firstHit.start);
+  const end = alignCut(window, Math.min(range.end, nextHit?.start ?? Infinity), lastHit.end);
   const { pageNumber, lineNumber } = locateOffset(window, firstHit.start);
   return {
     text: window.text.slice(start - window.startOffset, end - window.startOffset),
-    highlights: ownHits.map((hit) => ({
-      start: hit.start - start,
-      end: alignOffset(window, hit.end) - start,
-    })),
+    highlights: ownHits.map((hit) => ({ start: hit.start - start, end: hit.end - start })),
     firstHitIndex,
     documentPageNumber: pageNumber,
     lineNumber: style === 'line' ? lineNumber : null,
@@ -71,8 +75,15 @@ export function cutSnippet(
   };
 }
 
-function clipHit({ start, end }: TextRange): TextRange {
-  return { start, end: Math.min(end, start + MAX_HIGHLIGHT_LENGTH) };
+function getClippedEnd({ start, end }: TextRange): number {
+  return Math.min(end, start + MAX_HIGHLIGHT_LENGTH);
+}
+
+function addContext(range: TextRange, contextLength: number, bounds: TextRange): TextRange {
+  return {
+    start: Math.max(range.start - contextLength, bounds.start),
+    end: Math.min(range.end + contextLength, bounds.end),
+  };
 }
 
 function canMerge(range: TextRange, nextRange: TextRange): boolean {
@@ -93,8 +104,17 @@ function findLine({ text, startOffset }: TextWindow, hit: TextRange): TextRange 
   };
 }
 
-function alignOffset({ text, startOffset }: TextWindow, offset: number): number {
-  return startOffset + alignToCodePoint(text, offset - startOffset);
+/** Moves a cut toward `limit` until it splits no surrogate pair and no letter from its marks. */
+function alignCut({ text, startOffset }: TextWindow, offset: number, limit: number): number {
+  let cut = offset;
+  while (cut !== limit && splitsCharacter(text, cut - startOffset)) {
+    cut += Math.sign(limit - cut);
+  }
+  return cut;
+}
+
+function splitsCharacter(text: string, offset: number): boolean {
+  return alignToCodePoint(text, offset) !== offset || isInsideCluster(text, offset);
 }
 
 function locateOffset({ chunks }: TextWindow, offset: number) {

@@ -3,7 +3,7 @@ import { countTermInstances, limitCountedTerms } from '../../storage/search/leaf
 import type { LeafQuery, LeafSelector } from '../../storage/search/LeafSelector';
 
 /** The count is one statement, which cannot be cancelled. This keeps it near a second. */
-const MAX_COUNTED_CHUNK_COUNT = 50_000;
+const MAX_COUNTED_INSTANCE_COUNT = 2_500_000;
 
 type HitCounts = Partial<Record<number, number>>;
 
@@ -28,7 +28,7 @@ async function readHitCounts(database: Database, query: LeafQuery): Promise<HitC
   const isCountable =
     query.hasDisjointHits &&
     areCounted(selectors) &&
-    areCounted(await limitCountedTerms(database, selectors, MAX_COUNTED_CHUNK_COUNT));
+    areCounted(await limitCountedTerms(database, selectors, MAX_COUNTED_INSTANCE_COUNT));
   return isCountable ? countTermInstances(database, selectors) : {};
 }
 

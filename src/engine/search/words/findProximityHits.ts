@@ -18,10 +18,10 @@ interface PhraseOccurrence extends Occurrence {
   readonly phraseIndex: number;
 }
 
-export interface ProximityHits {
-  /** Ordered by start. They can overlap. */
+interface ProximityHits {
+  /** Ordered by anchor. They can overlap. */
   readonly hits: readonly TextRange[];
-  /** The offset up to which an occurrence could have been part of a match, or -1. */
+  /** The offset up to which an occurrence could have been part of a match. */
   readonly maxAnchorOffset: number;
 }
 
@@ -52,8 +52,9 @@ export function findProximityHits(
     .sort((left, right) => left.anchorOffset - right.anchorOffset || right.end - left.end);
   const isKorean = countsKoreanWords(node);
 
-  const hits = new Set<TextRange>();
-  let maxAnchorOffset = -1;
+  const hits: TextRange[] = [];
+  let firstUnreportedIndex = 0;
+  let maxAnchorOffset = range.end - 1;
   for (const [index, first] of occurrences.entries()) {
     if (first.anchorOffset >= range.end) {
       break;
@@ -61,11 +62,13 @@ export function findProximityHits(
     const limit = skipWords(text, first.end, node.maxTokenGap, isKorean);
     maxAnchorOffset = Math.max(maxAnchorOffset, limit);
     const nearbyOccurrences = sliceUpToOffset(occurrences, index, limit);
-    if (includesEveryPhrase(nearbyOccurrences, node.phrases.length)) {
-      nearbyOccurrences.forEach((occurrence) => hits.add(occurrence));
+    const newHits = nearbyOccurrences.slice(Math.max(firstUnreportedIndex - index, 0));
+    if (newHits.length > 0 && includesEveryPhrase(nearbyOccurrences, node.phrases.length)) {
+      newHits.forEach((hit) => hits.push(hit));
+      firstUnreportedIndex = index + nearbyOccurrences.length;
     }
   }
-  return { hits: [...hits].sort((left, right) => left.start - right.start), maxAnchorOffset };
+  return { hits, maxAnchorOffset };
 }
 
 /** Returns the start of the word that follows `wordCount` words after `start`. */
@@ -102,6 +105,13 @@ function includesEveryPhrase(
 ): boolean {
   if (occurrences.length < phraseCount) {
     return false;
+  }
+  if (
+    occurrences.every(
+      ({ anchorOffset }, index) => anchorOffset !== occurrences[index + 1]?.anchorOffset,
+    )
+  ) {
+    return new Set(occurrences.map(({ phraseIndex }) => phraseIndex)).size === phraseCount;
   }
   const offsetsByPhrase = Array.from({ length: phraseCount }, (): number[] => []);
   for (const { phraseIndex, anchorOffset } of occurrences) {

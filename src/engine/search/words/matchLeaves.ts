@@ -23,7 +23,7 @@ export interface LeafMatcher {
   readonly caseSensitive: boolean;
 }
 
-/** For each leaf, its hits in the original text, ordered by start. They can overlap. */
+/** For each leaf, its hits in the original text, in order. They can overlap. */
 export type HitsByLeaf = readonly (readonly TextRange[])[];
 
 export function matchName({ leaves, caseSensitive }: LeafMatcher, name: string): HitsByLeaf {

@@ -11,8 +11,8 @@ import type { LeafCondition, LeafQuery } from './LeafSelector';
 import { selectRankedFiles } from './selectRankedFiles';
 import { embedSql, runSql, selectRows, sql, uniteSelections, type SqlFragment } from './sql';
 
-/** A word in more chunks ranks by their number, because counting it would delay the first page. */
-const MAX_COUNTED_CHUNK_COUNT = 3000;
+/** A more frequent word ranks by its chunks, because counting it would delay the first page. */
+const MAX_COUNTED_INSTANCE_COUNT = 20_000;
 const CANDIDATES_PER_READ = 512;
 /** The `leaf_index` of a row that only makes its file known, for a query such as `NOT draft`. */
 const NO_LEAF = -1;
@@ -52,7 +52,7 @@ export async function createLeafMatchTable(
 ): Promise<LeafMatchTable> {
   lastSearchId += 1;
   const searchId = lastSearchId;
-  const selectors = await limitCountedTerms(database, query.selectors, MAX_COUNTED_CHUNK_COUNT);
+  const selectors = await limitCountedTerms(database, query.selectors, MAX_COUNTED_INSTANCE_COUNT);
 
   async function insertCandidates(scope: SqlFragment): Promise<void> {
     const selections = selectors.flatMap((selector, leafIndex) => [

@@ -11,16 +11,17 @@ const SEQUENCE_BITS = embedSql(CHUNK_SEQUENCE_BITS);
 export const LEAF_MATCH_COLUMNS = embedSql(`file_id, content_id, is_confirmed, matched_name,
   text_length, frequency, hit_count, first_chunk_id, candidate_chunk_ids`);
 
-/** Removes `countedTerms` from the selectors of words that are in more than `maxChunkCount` chunks. */
+/** Removes `countedTerms` from the selectors of words with more than `maxInstanceCount`. */
 export async function limitCountedTerms(
   database: Database,
   selectors: readonly LeafSelector[],
-  maxChunkCount: number,
+  maxInstanceCount: number,
 ): Promise<readonly LeafSelector[]> {
   const selections = selectors.flatMap((selector, leafIndex) =>
     selector.countedTerms
-      ? sql`SELECT ${leafIndex} AS leafIndex FROM (${selectChunkIds(selector)})
-          LIMIT 1 OFFSET ${maxChunkCount}`
+      ? sql`SELECT ${leafIndex} AS leafIndex, sum(cnt) AS instance_count FROM terms
+          WHERE term >= ${selector.countedTerms.min} AND term <= ${selector.countedTerms.max}
+          HAVING instance_count > ${maxInstanceCount}`
       : [],
   );
   if (selections.length === 0) {
