@@ -52,7 +52,7 @@ const documentsArbitrary = fc.record({
 
 function listTextsAroundCuts(text: string): string[] {
   const splitter = createTextSplitter();
-  return splitter.addSection({ text, pageNumber: null }).map((chunk) => {
+  return splitter.addSection({ text, pageNumber: null, pageLabel: null }).map((chunk) => {
     const textAfter = text.slice(chunk.startOffset + chunk.text.length);
     return [...Array.from(chunk.text).slice(-4), ...Array.from(textAfter).slice(0, 4)].join('');
   });
