@@ -3,7 +3,7 @@ import { createContext } from 'react';
 import type { FileMetadata } from '../engine/FileMetadata';
 import { useRequiredContext } from './useRequiredContext';
 
-/** Resolves to `false` if the action was blocked or the user backed out. */
+/** Resolves to `false` if it was blocked or the user backed out. `true` does not imply success. */
 export type BatchAction = (files: readonly FileMetadata[]) => Promise<boolean>;
 
 /**

@@ -1,7 +1,7 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { rmSync } from 'node:fs';
 
-import { pressButton } from '../support/appSteps';
+import { findResult, pressButton, searchFor } from '../support/appSteps';
 import {
   chooseFileAction,
   openDirectories,
@@ -9,11 +9,75 @@ import {
   selectAllFiles,
 } from '../support/explorerSteps';
 import { launchApp, pressSystemBack } from '../support/launchApp';
-import { readFileTree } from '../support/readFileTree';
+import { readFileTree, SD_CARD } from '../support/readFileTree';
 import { waitUntil } from '../support/waitUntil';
 
 const FILES = { 'a.txt': 'apple', 'b.txt': 'banana' };
 const ARCHIVED_FILES = { 'Archive/a.txt': 'old apple', 'Archive/b.txt': 'old banana' };
+
+test('a moved result is in the target directory, and the next search finds it there', async () => {
+  const { storage } = await launchApp({
+    files: { 'Inbox/budget.txt': 'quarterly totals', 'Archive/old.txt': 'old' },
+  });
+  await searchFor('quarterly');
+  await userEvent.longPress(await findResult('budget.txt'));
+
+  await pressButton('Move');
+  await openDirectories('Archive');
+  await pressButton('Move here');
+  await screen.findByText('Moved 1 file to Archive');
+  await searchFor('totals');
+
+  expect(readFileTree(storage)).toEqual({
+    'Archive/budget.txt': 'quarterly totals',
+    'Archive/old.txt': 'old',
+  });
+  await waitFor(() => expect(screen.getByTestId('highlight')).toHaveTextContent('totals'));
+  expect(await findResult('budget.txt')).toHaveTextContent(/Archive/);
+});
+
+test('opening a result that was deleted outside the app says so and removes its row', async () => {
+  const { storage } = await launchApp({ files: { 'a.txt': 'apple', 'b.txt': 'apple' } });
+  await searchFor('apple');
+  const staleRow = await findResult('a.txt');
+  rmSync(storage.resolvePath('a.txt'));
+
+  await userEvent.press(staleRow);
+
+  expect(await screen.findByText('File no longer exists')).toBeOnTheScreen();
+  await screen.findByText('1 file');
+  expect(screen.queryByText('a.txt')).toBeNull();
+});
+
+test('a result on a removed SD card is reported as unreachable and keeps its row', async () => {
+  const { storage } = await launchApp({
+    files: { [`${SD_CARD}/a.txt`]: 'apple' },
+    getSettings: ({ sdCardPath }) => ({ rootPaths: [sdCardPath] }),
+  });
+  await searchFor('apple');
+  await userEvent.longPress(await findResult('a.txt'));
+  rmSync(storage.sdCardPath, { recursive: true });
+
+  await pressButton('Delete');
+
+  await screen.findByText(/can’t be reached/);
+  expect(await findResult('a.txt')).toBeOnTheScreen();
+});
+
+test('Select all reaches the results beyond the first page', async () => {
+  const matchingFiles = Object.fromEntries(
+    Array.from({ length: 60 }, (_, fileIndex) => [`draft ${fileIndex}.txt`, 'apple']),
+  );
+  const { storage } = await launchApp({ files: { ...matchingFiles, 'b.txt': 'banana' } });
+  await searchFor('apple');
+  await selectAllFiles('draft 0.txt');
+
+  await pressButton('Delete');
+  await pressButton('Delete 60 files');
+
+  await screen.findByText('Deleted 60 files');
+  expect(readFileTree(storage)).toEqual({ 'b.txt': 'banana' });
+});
 
 test('Delete asks with a count, and then removes the files and their rows', async () => {
   const { storage } = await launchApp({ files: FILES });

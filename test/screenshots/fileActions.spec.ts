@@ -6,7 +6,7 @@ import { FileOperationError } from '../../src/ports/FileSystem';
 import { test } from '../browser/support/appFixture';
 import { openDirectories, openExplorer, selectFiles } from '../browser/support/explorerSteps';
 import { failCalls, holdCalls } from '../browser/support/interceptCalls';
-import { pressButton } from '../browser/support/pageSteps';
+import { getResult, pressButton, searchFor } from '../browser/support/pageSteps';
 import { captureScreen } from './captureScreen';
 
 async function selectHomeFiles(page: Page): Promise<void> {
@@ -28,6 +28,39 @@ async function copySelectionToDownload(page: Page): Promise<void> {
 function isLetterCopy({ methodName, args }: RoutedCall): boolean {
   return methodName === 'copyFile' && String(args[0]).endsWith('letter.docx');
 }
+
+test('selected results and the delete confirmation', async ({ page, launchApp }) => {
+  await launchApp();
+  await searchFor(page, 'deposit');
+  await pressButton(page, 'Select');
+  for (const rowIndex of [0, 1, 3]) {
+    await page.getByTestId('result').nth(rowIndex).click();
+  }
+  await expect(page.getByText('3 selected')).toBeVisible();
+  await captureScreen(page, '05c-selection');
+
+  await pressButton(page, 'Delete');
+  await expect(page.getByText('Delete 3 files?')).toBeVisible();
+  await captureScreen(page, '08b-delete-confirmation');
+
+  await pressButton(page, 'Cancel');
+  await pressButton(page, 'Select all');
+  await page.getByRole('button', { name: 'Deselect all' }).waitFor();
+  await pressButton(page, 'Delete');
+  await expect(page.getByText(/^and \d+ more$/)).toBeVisible();
+  await captureScreen(page, 'file-action-delete-all');
+});
+
+test('stale result', async ({ page, launchApp }) => {
+  const storage = await launchApp({ level: 'premium' });
+  await searchFor(page, 'deposit');
+  const staleRow = getResult(page, 'Deposit refund letter.docx');
+  await staleRow.waitFor();
+  rmSync(storage.resolvePath('Documents/Home/Deposit refund letter.docx'));
+  await staleRow.click();
+  await expect(page.getByText('File no longer exists')).toBeVisible();
+  await captureScreen(page, '11d-stale-result');
+});
 
 test('move with a name conflict', async ({ page, launchApp }) => {
   await launchApp();

@@ -10,6 +10,8 @@ import { FAILURE_MESSAGES } from './formatBatchResult';
 /** More files never fit in one Android intent, so they are refused without a check of each. */
 const MAX_SHARED_FILE_COUNT = 1000;
 
+type PathsByAvailability = Record<FileAvailability, string[]>;
+
 export function createFileActions(dependencies: ActionDependencies): FileActions {
   const { runtime, dialogs, requestAccess, revealFile, showSnackbar } = dependencies;
   const { shareClient } = runtime.services;
@@ -32,13 +34,9 @@ export function createFileActions(dependencies: ActionDependencies): FileActions
     }
   }
 
-  /** Returns the paths that can be reached, and reports the others. */
-  async function listAvailablePaths(files: readonly FileMetadata[]): Promise<string[]> {
-    const paths: Record<FileAvailability, string[]> = {
-      available: [],
-      missing: [],
-      unreachable: [],
-    };
+  /** Also tells the user about the files that are not available. */
+  async function checkFiles(files: readonly FileMetadata[]): Promise<PathsByAvailability> {
+    const paths: PathsByAvailability = { available: [], missing: [], unreachable: [] };
     for (const { path } of files) {
       paths[await runtime.engine.indexer.checkFile(path)].push(path);
     }
@@ -47,23 +45,27 @@ export function createFileActions(dependencies: ActionDependencies): FileActions
       const reason = paths.unreachable.length > 0 ? 'unreachable' : 'missing';
       showSnackbar({ message: formatUnavailableFiles(reason, unavailableCount) });
     }
-    return paths.available;
+    return paths;
   }
 
   /** A single file is checked before any dialog. A larger batch reports stale files at its end. */
   function createBatchAction(action: BatchAction): BatchAction {
     return (files) =>
       runAction(async () => {
-        const isStale = files.length === 1 && (await listAvailablePaths(files)).length === 0;
-        return isStale || action(files);
+        if (files.length > 1) {
+          return action(files);
+        }
+        const { available, missing } = await checkFiles(files);
+        return available.length > 0 ? action(files) : missing.length > 0;
       });
   }
 
   function createSingleFileAction(action: (path: string) => Promise<void> | void) {
     return async (file: FileMetadata): Promise<void> => {
       await runAction(async () => {
-        for (const path of await listAvailablePaths([file])) {
-          await action(path);
+        const { available } = await checkFiles([file]);
+        if (available.length > 0) {
+          await action(file.path);
         }
         return true;
       });
@@ -74,9 +76,9 @@ export function createFileActions(dependencies: ActionDependencies): FileActions
     if (files.length > MAX_SHARED_FILE_COUNT) {
       throw new ShareError('too-many-files');
     }
-    const paths = await listAvailablePaths(files);
-    if (paths.length > 0) {
-      await shareClient.shareFiles(paths);
+    const { available } = await checkFiles(files);
+    if (available.length > 0) {
+      await shareClient.shareFiles(available);
     }
     return true;
   }
