@@ -6,7 +6,7 @@ import type { SqlValue } from '../../src/ports/Database';
 import { addCleanup } from '../support/cleanup';
 import { createIndexedEngine } from '../support/createIndexedEngine';
 import type { TestStorage } from '../support/createTestStorage';
-import { buildQuery, readNames } from './searchFiles';
+import { buildQuery, getContentId, readNames } from './searchFiles';
 
 /** Opens a second search engine, which runs `action` just before it first reads a text. */
 async function interceptFirstTextRead(storage: TestStorage, action: () => unknown) {
@@ -87,4 +87,16 @@ test('a file that is open outside the index has hits', async () => {
   const contentId = document.kind === 'text' ? document.outline.contentId : NaN;
 
   expect(await engine.searchEngine.countHits(contentId, buildQuery('fox'))).toBe(2);
+});
+
+test('listHits reports the first hits before it has found the last', async () => {
+  const { engine, storage } = await createIndexedEngine({ 'a.txt': 'fox'.padEnd(9000).repeat(3) });
+  const contentId = await getContentId(engine, storage.resolvePath('a.txt'));
+  const hitCounts: number[] = [];
+
+  await engine.searchEngine.listHits(contentId, buildQuery('fox'), undefined, (hits) =>
+    hitCounts.push(hits.length),
+  );
+
+  expect(hitCounts).toEqual([1, 2, 3]);
 });

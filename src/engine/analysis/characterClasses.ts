@@ -18,7 +18,7 @@ const CHARACTER_CLASSES = [null, 'word', 'unspaced', 'separator'] as const;
 /** For each code point that has been classified, its index in `CHARACTER_CLASSES`. */
 const classIndexes = new Uint8Array(MAX_CODE_POINT + 1);
 
-export function classifyCodePoint(codePoint: number): CharacterClass {
+function classifyCodePoint(codePoint: number): CharacterClass {
   let characterClass = CHARACTER_CLASSES[classIndexes[codePoint] ?? 0];
   if (!characterClass) {
     characterClass = classifyCharacter(String.fromCodePoint(codePoint));

@@ -40,7 +40,7 @@ export function parseLogicalQuery(text: string, caseSensitive: boolean): QueryNo
 
 /** Drops a lexeme without searchable text, such as `""`. */
 function attachNode(lexeme: Lexeme, caseSensitive: boolean): ParsedLexeme[] {
-  if (lexeme.kind === 'unclosedQuote') {
+  if (lexeme.kind === 'unclosed-quote') {
     throw createError('missing-closing-quote', lexeme);
   }
   if (lexeme.kind !== 'word' && lexeme.kind !== 'quoted') {

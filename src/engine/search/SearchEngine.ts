@@ -88,8 +88,16 @@ export interface SearchEngine {
   /** Returns the first 20 snippets at most, merged where they overlap. */
   listSnippets(contentId: number, query: SearchQuery, signal?: AbortSignal): Promise<Snippet[]>;
 
-  /** Returns all hits as document offsets, ascending and disjoint. */
-  listHits(contentId: number, query: SearchQuery, signal?: AbortSignal): Promise<TextRange[]>;
+  /**
+   * Returns all hits as document offsets, ascending and disjoint. `onProgress` receives the array
+   * that will be returned, each time it has grown.
+   */
+  listHits(
+    contentId: number,
+    query: SearchQuery,
+    signal?: AbortSignal,
+    onProgress?: (hits: readonly TextRange[]) => void,
+  ): Promise<TextRange[]>;
 
   /** Returns indexed words that start with `prefix`, those in the most files first. */
   completeWord(prefix: string, maxCount: number, signal?: AbortSignal): Promise<Suggestion[]>;

@@ -90,11 +90,12 @@ export function createSearchEngine(database: Database): SearchEngine {
       return readSnippets(createSnippetReader(query), contentId, signal);
     },
 
-    async listHits(contentId, query, signal) {
+    async listHits(contentId, query, signal, onProgress) {
       throwIfAborted(signal);
       const hits: TextRange[] = [];
       for await (const batch of compileQuery(query).readHits(contentId, signal)) {
         batch.hits.forEach((hit) => hits.push(hit));
+        onProgress?.(hits);
       }
       return hits;
     },
