@@ -14,6 +14,11 @@ const ACTION_DURATION_MS = 8000;
 const DEFAULT_BOTTOM_BAR_HEIGHT = 76;
 const BOTTOM_BAR_HEIGHTS: Partial<Record<string, number>> = {
   Tabs: 64,
+  StorageSettings: 0,
+  ExcludedDirectories: 0,
+  FileTypeSettings: 0,
+  MaxFileSizeSheet: 0,
+  SkippedFiles: 0,
   Subscription: 104,
 } satisfies Partial<Record<keyof RootParamList, number>>;
 

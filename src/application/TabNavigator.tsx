@@ -6,6 +6,7 @@ import Settings from 'lucide-react-native/icons/settings';
 
 import { ExplorerScreen } from '../features/explorer/ExplorerScreen';
 import { HistoryScreen } from '../features/history/HistoryScreen';
+import { useJobOutcomeFeedback } from '../features/indexing/useJobOutcomeFeedback';
 import { SearchScreen } from '../features/search/SearchScreen';
 import { SettingsScreen } from '../features/settings/SettingsScreen';
 import type { TabParamList } from '../state/routes';
@@ -21,6 +22,7 @@ const TAB_ITEMS = [
 ];
 
 export function TabNavigator() {
+  useJobOutcomeFeedback();
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={renderTabBar}>
       <Tab.Screen name="Search" component={SearchScreen} />

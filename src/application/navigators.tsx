@@ -8,6 +8,7 @@ import { FilterSheet } from '../features/search/sheets/FilterSheet';
 import { SortSheet } from '../features/search/sheets/SortSheet';
 import { SyntaxSheet } from '../features/search/sheets/SyntaxSheet';
 import { ExcludedDirectoriesScreen } from '../features/settings/ExcludedDirectoriesScreen';
+import { MaxFileSizeSheet } from '../features/settings/file-size/MaxFileSizeSheet';
 import { FileTypeSettingsScreen } from '../features/settings/FileTypeSettingsScreen';
 import { IndexSetupScreen } from '../features/settings/IndexSetupScreen';
 import { PrivacyScreen } from '../features/settings/privacy/PrivacyScreen';
@@ -65,6 +66,7 @@ export function MainNavigator() {
         <Stack.Screen name="SyntaxSheet" component={SyntaxSheet} />
         <Stack.Screen name="SortSheet" component={SortSheet} />
         <Stack.Screen name="FilterSheet" component={FilterSheet} />
+        <Stack.Screen name="MaxFileSizeSheet" component={MaxFileSizeSheet} />
         <Stack.Screen name="UpgradeSheet" component={UpgradeSheet} />
       </Stack.Group>
     </Stack.Navigator>

@@ -36,6 +36,7 @@ export type RootParamList = {
   StorageSettings: undefined;
   ExcludedDirectories: undefined;
   FileTypeSettings: undefined;
+  MaxFileSizeSheet: undefined;
   SkippedFiles: undefined;
   Privacy: undefined;
 

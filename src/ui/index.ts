@@ -14,6 +14,7 @@ export * from './controls/TextField';
 export * from './feedback/AccessBanner';
 export * from './feedback/Banner';
 export * from './feedback/EmptyState';
+export * from './feedback/IndexResetBanner';
 export * from './feedback/IndexStatusBar';
 export * from './feedback/InlineError';
 export * from './feedback/ProgressBar';

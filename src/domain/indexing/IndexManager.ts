@@ -10,7 +10,14 @@ export interface IndexManagerState {
   readonly hasIndex: boolean;
   /** A corrupt index was replaced, and the user has not dismissed the notice. */
   readonly wasIndexReset: boolean;
+  /** The user paused or cancelled a job, so no update starts by itself. */
+  readonly isStoppedByUser: boolean;
+  /** The user started or resumed the current or latest job. */
+  readonly isJobStartedByUser: boolean;
 }
+
+/** Returns the fields to change, given the latest settings. */
+export type SettingsUpdate = (settings: IndexSettings) => Partial<IndexSettings>;
 
 /** Decides when the indexer runs. Job progress is in `Indexer.jobStore`. */
 export interface IndexManager {
@@ -19,8 +26,8 @@ export interface IndexManager {
   /** Saves `settings` and starts a job. */
   completeSetup(settings: IndexSettings): Promise<void>;
 
-  /** Saves and applies `changes`, then updates the index unless the user has stopped indexing. */
-  updateSettings(changes: Partial<IndexSettings>): Promise<void>;
+  /** Saves and applies `update`, then updates the index unless the user has stopped indexing. */
+  updateSettings(update: SettingsUpdate): Promise<void>;
 
   /**
    * Resolves when the job has started. An update continues an unfinished job, and a rebuild

@@ -128,7 +128,7 @@ test.each(['pauseJob', 'cancelJob'] as const)(
     await firstLaunch.close();
 
     const { manager, engine, getJobState, waitForJob } = await launchManager(firstLaunch.storage);
-    await manager.updateSettings({ maxFileSizeMb: 20 });
+    await manager.updateSettings(() => ({ maxFileSizeMb: 20 }));
     expect(getJobState()).toBe('idle');
     await manager.resumeJob();
     await waitForJob('done');
@@ -150,7 +150,7 @@ test('a new root is indexed without a further command', async () => {
   await waitForJob('done');
   storage.writeFile(`${storage.sdCardPath}/c.txt`, 'pear');
 
-  await manager.updateSettings({ rootPaths: [storage.internalPath, storage.sdCardPath] });
+  await manager.updateSettings(() => ({ rootPaths: [storage.internalPath, storage.sdCardPath] }));
   await waitForJob('done');
 
   expect(await searchNames(engine, 'pear')).toEqual(['c.txt']);
@@ -159,7 +159,7 @@ test('a new root is indexed without a further command', async () => {
 test('invalid settings are rejected and change nothing', async () => {
   const { manager } = await launchAndStartJob();
 
-  await expect(manager.updateSettings({ maxFileSizeMb: 0 })).rejects.toThrow();
+  await expect(manager.updateSettings(() => ({ maxFileSizeMb: 0 }))).rejects.toThrow();
 
   expect(manager.store.getState().settings.maxFileSizeMb).toBe(10);
 });

@@ -1,11 +1,8 @@
 import { createStore } from 'zustand/vanilla';
 
 import type { Engine } from '../../engine/Engine';
-import type { IndexJob, IndexJobKind } from '../../engine/indexing/IndexJob';
-import {
-  createDefaultIndexSettings,
-  type IndexSettings,
-} from '../../engine/indexing/IndexSettings';
+import { isJobRunning, type IndexJob, type IndexJobKind } from '../../engine/indexing/IndexJob';
+import { createDefaultIndexSettings } from '../../engine/indexing/IndexSettings';
 import { DatabaseError } from '../../ports/Database';
 import type { Services } from '../../ports/Services';
 import { INDEXING_STATUS_RECORD, type IndexingStatus } from '../../user-data/indexingStatusRecord';
@@ -13,7 +10,7 @@ import { INDEX_SETTINGS_RECORD } from '../../user-data/indexSettingsRecord';
 import type { UserData } from '../../user-data/openUserData';
 import type { StorageAccess } from '../access/createStorageAccess';
 import { bindJobToForeground } from './bindJobToForeground';
-import type { IndexManager, IndexManagerState } from './IndexManager';
+import type { IndexManager, IndexManagerState, SettingsUpdate } from './IndexManager';
 
 /** Failing storage can corrupt every new index. Past this count, only the user starts a job. */
 const MAX_AUTOMATIC_REBUILD_COUNT = 2;
@@ -38,10 +35,11 @@ export async function createIndexManager({
   const defaultSettings = createDefaultIndexSettings(
     volumes.filter((volume) => volume.kind === 'internal').map((volume) => volume.path),
   );
-  const store = createStore<IndexManagerState & IndexingStatus>(() => ({
+  const store = createStore<IndexManagerState>(() => ({
     ...statusRecord.store.getState(),
     settings: settingsRecord.store.getState() ?? defaultSettings,
     hasIndex: false,
+    isJobStartedByUser: false,
   }));
 
   /** On a full disk the changes still hold for this launch, so that Pause and Cancel work. */
@@ -52,8 +50,11 @@ export async function createIndexManager({
       .catch(ignoreDatabaseError);
   }
 
-  async function saveSettings(changes: Partial<IndexSettings>): Promise<void> {
-    await settingsRecord.updateValue((saved) => ({ ...(saved ?? defaultSettings), ...changes }));
+  async function saveSettings(update: SettingsUpdate): Promise<void> {
+    await settingsRecord.updateValue((savedSettings) => {
+      const settings = savedSettings ?? defaultSettings;
+      return { ...settings, ...update(settings) };
+    });
     store.setState({ settings: settingsRecord.store.getState() ?? defaultSettings });
     await indexer.applySettings(store.getState().settings);
   }
@@ -66,7 +67,11 @@ export async function createIndexManager({
 
   function startAutomaticUpdate(): void {
     const { isSetupComplete, isStoppedByUser } = store.getState();
-    if (isSetupComplete && !isStoppedByUser && storageAccess.store.getState().isGranted) {
+    const isAllowed =
+      isSetupComplete && !isStoppedByUser && storageAccess.store.getState().isGranted;
+    const job = indexer.jobStore.getState();
+    if (isAllowed && !isJobRunning(job) && job.state !== 'paused') {
+      store.setState({ isJobStartedByUser: false });
       indexer.startJob('update');
     }
   }
@@ -76,6 +81,7 @@ export async function createIndexManager({
       return;
     }
     await saveStatus({ isSetupComplete: true, isStoppedByUser: false });
+    store.setState({ isJobStartedByUser: true });
     if (kind === 'rebuild') {
       indexer.cancelJob();
     }
@@ -139,12 +145,12 @@ export async function createIndexManager({
   return {
     store,
     async completeSetup(settings) {
-      await saveSettings(settings);
+      await saveSettings(() => settings);
       await saveStatus({ isSetupComplete: true });
       await startJob('update');
     },
-    async updateSettings(changes) {
-      await saveSettings(changes);
+    async updateSettings(update) {
+      await saveSettings(update);
       startAutomaticUpdate();
     },
     startJob,

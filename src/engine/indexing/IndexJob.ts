@@ -20,7 +20,7 @@ export interface IndexJob {
   readonly skippedCount: number;
   /** Files that this job has opened. One that is too large is skipped unopened. */
   readonly extractedCount: number;
-  /** The directory being listed or the file being read. */
+  /** The directory being listed while `queuedCount` is `null`, and then the file being read. */
   readonly currentPath: string | null;
   /** Omits the time spent paused. */
   readonly elapsedMs: number;

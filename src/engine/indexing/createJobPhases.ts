@@ -39,7 +39,9 @@ export function createJobPhases(context: IndexingContext, kind: IndexJobKind): J
 
   async function runScan(signal: AbortSignal): Promise<void> {
     progress.queuedCount = null;
+    progress.currentPath = null;
     await scan.runScan(signal);
+    progress.currentPath = null;
     await getWriteQueue().runTransaction(async (database) => {
       if (mustEnqueueAllFiles) {
         await enqueueExtractedFiles(database);

@@ -1,7 +1,7 @@
 import { getFileName, getParentPath, isWithinDirectory, joinPath } from '../paths';
 import type { IndexSettings } from './IndexSettings';
 
-type IndexScope = Pick<IndexSettings, 'rootPaths' | 'excludedPaths'>;
+export type IndexScope = Pick<IndexSettings, 'rootPaths' | 'excludedPaths'>;
 
 const HIDDEN_OR_DEPENDENCY_SEGMENT = /(^|\/)(\.|node_modules(\/|$))/;
 const APP_STORAGE_PREFIX = /^Android\/(data|obb)(\/|$)/;

@@ -25,6 +25,13 @@ export interface IndexStatistics {
   readonly updatedAtMs: number | null;
 }
 
+export function isIndexIncomplete({
+  pendingCount,
+  updatedAtMs,
+}: Pick<IndexStatistics, 'pendingCount' | 'updatedAtMs'>): boolean {
+  return pendingCount > 0 || updatedAtMs === null;
+}
+
 export interface DocumentPage {
   readonly pageNumber: number;
   readonly label: string | null;

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import type { IndexJob } from '../../engine/indexing/IndexJob';
 import { IconButton } from '../controls/IconButton';
 import { RipplePressable } from '../controls/RipplePressable';
-import { formatCount, getProgressPercent, joinDetails } from '../format';
+import { formatJobStatus, getProgressPercent } from '../format';
 import { AppText } from '../text/AppText';
 import { createThemedStyles, gutters, MIN_TOUCH_TARGET, radii, spacing } from '../theme';
 import { ProgressBar } from './ProgressBar';
@@ -20,20 +20,6 @@ interface IndexStatusBarProps {
   readonly onOpen: () => void;
   readonly onPause: () => void;
   readonly onResume: () => void;
-}
-
-function formatJobStatus(job: JobProgress): string | null {
-  const percentLabel = job.queuedCount !== null && `${getProgressPercent(job)}%`;
-  switch (job.state) {
-    case 'scanning':
-      return joinDetails('Scanning', formatCount(job.scannedCount, 'file'));
-    case 'extracting':
-      return joinDetails('Indexing', percentLabel);
-    case 'paused':
-      return joinDetails('Paused', percentLabel);
-    default:
-      return null;
-  }
 }
 
 /** Renders nothing unless `job` is scanning, extracting or paused. Has a `Banner`'s margins. */

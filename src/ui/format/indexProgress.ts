@@ -1,4 +1,6 @@
 import type { IndexJob } from '../../engine/indexing/IndexJob';
+import { joinDetails } from './labels';
+import { formatCount } from './numbers';
 
 type JobProgress = Pick<IndexJob, 'state' | 'queuedCount' | 'indexedCount' | 'skippedCount'>;
 
@@ -12,4 +14,19 @@ export function getProgressPercent(job: JobProgress): number {
   }
   const processedCount = job.indexedCount + job.skippedCount;
   return Math.min(100, Math.floor((processedCount * 100) / job.queuedCount));
+}
+
+/** "Scanning · 1,207 files", "Indexing · 62%", "Paused · 62%", or `null` once the job has ended. */
+export function formatJobStatus(job: JobProgress & Pick<IndexJob, 'scannedCount'>): string | null {
+  const percentLabel = job.queuedCount !== null && `${getProgressPercent(job)}%`;
+  switch (job.state) {
+    case 'scanning':
+      return joinDetails('Scanning', formatCount(job.scannedCount, 'file'));
+    case 'extracting':
+      return joinDetails('Indexing', percentLabel);
+    case 'paused':
+      return joinDetails('Paused', percentLabel);
+    default:
+      return null;
+  }
 }

@@ -1,0 +1,62 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo, ScrollView, StyleSheet } from 'react-native';
+import Animated from 'react-native-reanimated';
+import { useStore } from 'zustand';
+
+import { isJobRunning } from '../../engine/indexing/IndexJob';
+import { useRuntime } from '../../state/RuntimeContext';
+import { useIndexStatistics } from '../../state/useIndexStatistics';
+import { ListGroup, Screen, ScreenHeading, spacing, useEntranceStyle } from '../../ui';
+import { getProgressPercent } from '../../ui/format';
+import { CurrentPathItem } from './CurrentPathItem';
+import { IndexProgressIndicator } from './IndexProgressIndicator';
+import { JobCounters } from './JobCounters';
+import { JobFooter } from './JobFooter';
+import { describeJob } from './jobMessages';
+import { JobNotice } from './JobNotice';
+import { JobSummary } from './JobSummary';
+
+const ANNOUNCED_PERCENTS = [75, 50, 25];
+
+export function IndexProgressScreen() {
+  const job = useStore(useRuntime().engine.indexer.jobStore);
+  const statistics = useIndexStatistics();
+  const entranceStyle = useEntranceStyle('fade');
+  const percent = getProgressPercent(job);
+  // The statistics refresh less often than the job's counters.
+  const indexedFileCount =
+    statistics && Math.max(statistics.indexedCount, job.errorCode ? 0 : job.indexedCount);
+  useProgressAnnouncements(isJobRunning(job) ? percent : 0);
+
+  return (
+    <Screen>
+      <ScrollView>
+        <ScreenHeading {...describeJob(job, indexedFileCount)} />
+        <ListGroup style={styles.card}>
+          <IndexProgressIndicator state={job.state} percent={percent} />
+          <JobCounters job={job} />
+          {(isJobRunning(job) || job.state === 'paused') && <CurrentPathItem job={job} />}
+        </ListGroup>
+        <Animated.View key={job.state} style={entranceStyle}>
+          <JobNotice errorCode={job.errorCode} indexedFileCount={indexedFileCount} />
+          {job.state === 'done' && statistics && <JobSummary job={job} statistics={statistics} />}
+        </Animated.View>
+      </ScrollView>
+      <JobFooter state={job.state} indexedFileCount={indexedFileCount} />
+    </Screen>
+  );
+}
+
+/** The heading announces each change of state, and this hook the progress in between. */
+function useProgressAnnouncements(percent: number): void {
+  const announcedPercent = ANNOUNCED_PERCENTS.find((threshold) => percent >= threshold);
+  useEffect(() => {
+    if (announcedPercent !== undefined) {
+      AccessibilityInfo.announceForAccessibility(`${announcedPercent}% indexed`);
+    }
+  }, [announcedPercent]);
+}
+
+const styles = StyleSheet.create({
+  card: { marginTop: spacing.xl, marginBottom: spacing.md },
+});

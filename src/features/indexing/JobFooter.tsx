@@ -1,0 +1,107 @@
+import CircleStop from 'lucide-react-native/icons/circle-stop';
+import Pause from 'lucide-react-native/icons/pause';
+import Play from 'lucide-react-native/icons/play';
+import Search from 'lucide-react-native/icons/search';
+import { useState } from 'react';
+import { useStore } from 'zustand';
+
+import type { IndexJobState } from '../../engine/indexing/IndexJob';
+import { useRootNavigation } from '../../state/routes';
+import { useRuntime } from '../../state/RuntimeContext';
+import { useJobCommands } from '../../state/useJobCommands';
+import { useStorageAccess } from '../../state/useStorageAccess';
+import { Button, ConfirmDialog, Footer, type ButtonProps } from '../../ui';
+import { formatCancelWarning } from './jobMessages';
+
+interface JobFooterProps {
+  readonly state: IndexJobState;
+  readonly indexedFileCount: number | undefined;
+}
+
+export function JobFooter({ state, indexedFileCount }: JobFooterProps) {
+  const navigation = useRootNavigation();
+  const { pauseJob } = useJobCommands();
+  const hasIndex = useStore(useRuntime().indexManager.store, (manager) => manager.hasIndex);
+
+  const openSearch = () => navigation.popTo('Tabs', { screen: 'Search' });
+  const searchLink = hasIndex ? { label: 'Search what’s ready', onPress: openSearch } : undefined;
+
+  switch (state) {
+    case 'scanning':
+    case 'extracting':
+      return (
+        <Footer link={searchLink}>
+          <CancelButton indexedFileCount={indexedFileCount} dismissLabel="Keep going" />
+          <Button size="footer" variant="tonal" icon={Pause} label="Pause" onPress={pauseJob} />
+        </Footer>
+      );
+    case 'paused':
+      return (
+        <Footer link={searchLink}>
+          <CancelButton indexedFileCount={indexedFileCount} dismissLabel="Stay paused" />
+          <ContinueButton icon={Play} label="Resume" />
+        </Footer>
+      );
+    case 'failed':
+      return (
+        <Footer link={searchLink}>
+          <ContinueButton label="Try again" />
+        </Footer>
+      );
+    case 'idle':
+    case 'cancelled':
+      return (
+        <Footer>
+          <ContinueButton variant="outlined" label="Finish now" />
+          <Button size="footer" label="Go to Search" onPress={openSearch} />
+        </Footer>
+      );
+    case 'done':
+      return (
+        <Footer>
+          <Button size="footer" icon={Search} label="Start searching" onPress={openSearch} />
+        </Footer>
+      );
+  }
+}
+
+/** Continues a paused, cancelled or failed job. Without storage access, it asks for that first. */
+function ContinueButton({ variant, ...content }: Pick<ButtonProps, 'icon' | 'label' | 'variant'>) {
+  const { startUpdate } = useJobCommands();
+  const { isGranted, requestAccess } = useStorageAccess();
+  const action = isGranted
+    ? { ...content, onPress: startUpdate }
+    : { label: 'Turn on access', onPress: requestAccess };
+  return <Button size="footer" variant={variant} {...action} />;
+}
+
+interface CancelButtonProps {
+  readonly indexedFileCount: number | undefined;
+  readonly dismissLabel: string;
+}
+
+/** Unmounts when the job ends, which also closes its confirmation. */
+function CancelButton({ indexedFileCount, dismissLabel }: CancelButtonProps) {
+  const { cancelJob } = useJobCommands();
+  const [isConfirming, setIsConfirming] = useState(false);
+  return (
+    <>
+      <Button
+        size="footer"
+        variant="outlined"
+        label="Cancel"
+        onPress={() => setIsConfirming(true)}
+      />
+      <ConfirmDialog
+        isVisible={isConfirming}
+        icon={CircleStop}
+        title="Cancel indexing?"
+        message={formatCancelWarning(indexedFileCount)}
+        cancelLabel={dismissLabel}
+        confirmLabel="Cancel indexing"
+        onCancel={() => setIsConfirming(false)}
+        onConfirm={cancelJob}
+      />
+    </>
+  );
+}
