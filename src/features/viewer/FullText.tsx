@@ -1,0 +1,98 @@
+import { useEffect, useEffectEvent, useMemo, useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+
+import type { TextRange } from '../../engine/analysis/TextChunk';
+import { findFormat } from '../../engine/extraction/formatRegistry';
+import type { SearchQuery } from '../../engine/query/SearchQuery';
+import type { DocumentOutline } from '../../engine/storage/IndexReader';
+import { useRuntime } from '../../state/RuntimeContext';
+import { DocumentContext, HitsContext } from './blocks/contexts';
+import { FailureNotice } from './DocumentNotice';
+import { HIT_INDICATOR_WIDTH, HitPositionIndicator } from './hits/HitPositionIndicator';
+import { createBlockReader } from './layout/createBlockReader';
+import { LocationTitle } from './pages/LocationTitle';
+import { BlockScroller } from './scrolling/BlockScroller';
+import { createBlockWindow } from './scrolling/createBlockWindow';
+import { TextSkeleton } from './TextSkeleton';
+import { ViewerToolbar } from './ViewerToolbar';
+
+interface FullTextProps {
+  readonly fileName: string;
+  readonly outline: DocumentOutline;
+  readonly query: SearchQuery | undefined;
+  readonly hits: readonly TextRange[];
+  readonly activeHit: TextRange | undefined;
+  /** The text scrolls to `activeHit` whenever this is a different object. */
+  readonly selection: object;
+  readonly onRetry: () => void;
+}
+
+export function FullText({
+  fileName,
+  outline,
+  query,
+  hits,
+  activeHit,
+  selection,
+  onRetry,
+}: FullTextProps) {
+  const { blockWindow, showOffset } = useBlockWindow(fileName, outline);
+  const content = useStore(blockWindow.store, (state) => state.content);
+  const hasFailed = useStore(blockWindow.store, (state) => state.hasFailed);
+  const hasHits = hits.length > 0;
+  const documentView = useDocumentView(fileName, outline, hasHits);
+  const highlightedHits = useMemo(() => ({ hits, activeHit }), [hits, activeHit]);
+
+  const showActiveHit = useEffectEvent(() => showOffset(activeHit?.start ?? 0));
+  useEffect(() => showActiveHit(), [selection]);
+
+  if (hasFailed) {
+    return <FailureNotice onRetry={onRetry} />;
+  }
+  if (!content) {
+    return <TextSkeleton />;
+  }
+  return (
+    <DocumentContext value={documentView}>
+      <ViewerToolbar queryLabel={query && (hasHits ? query.text : 'No matches in text')}>
+        <LocationTitle blockWindow={blockWindow} onSelectOffset={showOffset} />
+      </ViewerToolbar>
+      <View style={styles.body}>
+        <HitsContext value={highlightedHits}>
+          <BlockScroller key={content.generation} blockWindow={blockWindow} content={content} />
+        </HitsContext>
+        {hasHits && <HitPositionIndicator {...highlightedHits} textLength={outline.textLength} />}
+      </View>
+    </DocumentContext>
+  );
+}
+
+function useBlockWindow(fileName: string, outline: DocumentOutline) {
+  const { indexReader } = useRuntime().engine;
+  const { height } = useWindowDimensions();
+  const [blockWindow] = useState(() =>
+    createBlockWindow(createBlockReader(indexReader, outline, fileName), outline.textLength),
+  );
+  return { blockWindow, showOffset: (offset: number) => blockWindow.moveTo(offset, height) };
+}
+
+function useDocumentView(fileName: string, outline: DocumentOutline, hasHits: boolean) {
+  const { width, fontScale } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const format = findFormat(fileName);
+  const pageKind = format?.pageKind ?? null;
+  // Prose has a margin for the indicator. Other layouts scroll sideways, and would pass under it.
+  const indicatorWidth = hasHits && format?.layout !== 'prose' ? HIT_INDICATOR_WIDTH : 0;
+  const viewportWidth = width - insets.left - insets.right - indicatorWidth;
+  // Without hits there is no bar below the text.
+  const bottomInset = hasHits ? 0 : insets.bottom;
+
+  return useMemo(
+    () => ({ outline, pageKind, viewportWidth, fontScale, bottomInset }),
+    [outline, pageKind, viewportWidth, fontScale, bottomInset],
+  );
+}
+
+const styles = StyleSheet.create({ body: { flex: 1 } });

@@ -1,0 +1,82 @@
+import { useState } from 'react';
+
+import type { SearchQuery } from '../../engine/query/SearchQuery';
+import type { DocumentOutline } from '../../engine/storage/IndexReader';
+import { ContentPane } from '../../ui';
+import type { ResultMode } from '../../user-data/createSearchHistory';
+import { FailureNotice } from './DocumentNotice';
+import { FullText } from './FullText';
+import { HitNavigator } from './hits/HitNavigator';
+import { useDocumentHits } from './hits/useDocumentHits';
+import { SnippetPane } from './snippets/SnippetPane';
+import { TextSkeleton } from './TextSkeleton';
+import { useFullViewAccess } from './useFullViewAccess';
+
+interface TextDocumentProps {
+  readonly path: string;
+  readonly fileName: string;
+  readonly outline: DocumentOutline;
+  readonly query: SearchQuery | undefined;
+  readonly initialMode: ResultMode;
+  readonly initialHitIndex: number;
+  readonly onRetry: () => void;
+}
+
+/** Chooses between the full text and the snippets. Only the full text counts against the quota. */
+export function TextDocument({
+  path,
+  initialMode,
+  initialHitIndex,
+  ...paneProps
+}: TextDocumentProps) {
+  const documentHits = useDocumentHits(paneProps.outline.contentId, paneProps.query);
+  const { hits, status } = documentHits;
+  const [chosenMode, setChosenMode] = useState(initialMode);
+  // Each selection is a new object, so selecting the current hit scrolls back to it.
+  const [selection, setSelection] = useState({ hitIndex: initialHitIndex });
+
+  const mode = status === 'complete' && hits.length === 0 ? 'full' : chosenMode;
+  const hitIndex = Math.min(selection.hitIndex, hits.length - 1);
+  const isHitPending = status === 'loading' && hitIndex < selection.hitIndex;
+  const access = useFullViewAccess(path, mode === 'full');
+
+  function selectHit(selectedIndex: number): void {
+    setSelection({ hitIndex: selectedIndex });
+    setChosenMode('full');
+  }
+
+  function renderPane() {
+    if (status === 'failed') {
+      return <FailureNotice onRetry={paneProps.onRetry} />;
+    }
+    if (access === 'denied' || mode === 'brief') {
+      return (
+        <SnippetPane
+          {...paneProps}
+          documentHits={documentHits}
+          isLocked={access === 'denied'}
+          onSelectHit={selectHit}
+        />
+      );
+    }
+    if (access === 'unknown' || isHitPending) {
+      return <TextSkeleton />;
+    }
+    return <FullText {...paneProps} hits={hits} activeHit={hits[hitIndex]} selection={selection} />;
+  }
+
+  return (
+    <>
+      <ContentPane>{renderPane()}</ContentPane>
+      {hits.length > 0 && !isHitPending && access !== 'denied' && (
+        <HitNavigator
+          mode={mode}
+          documentHits={documentHits}
+          hitIndex={hitIndex}
+          onChangeMode={setChosenMode}
+          onSelectHit={selectHit}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,32 @@
+/** What a user does and sees in the Viewer. */
+
+import { expect, type Locator, type Page } from '@playwright/test';
+
+import type { RoutedCall } from '../../../dev/server/createPortRouter';
+import { getResult, searchFor } from './pageSteps';
+
+export async function openResult(page: Page, queryText: string, fileName: string): Promise<void> {
+  await searchFor(page, queryText);
+  await getResult(page, fileName).click();
+}
+
+export function getDocumentText(page: Page): Locator {
+  return page.getByTestId('document-text');
+}
+
+export function getActiveHit(page: Page): Locator {
+  return page.getByTestId('active-highlight').first();
+}
+
+export async function expectActiveHit(page: Page, position: string): Promise<void> {
+  await expect(page.getByText(position, { exact: true })).toBeVisible();
+  await expect(getActiveHit(page)).toBeInViewport({ ratio: 0.99 });
+}
+
+/** Matches the statement with which the Viewer reads chunks. */
+export function isChunkQuery({ args }: RoutedCall): boolean {
+  return (
+    typeof args[0] === 'string' &&
+    args[0].includes('FROM chunks WHERE id >= ? AND id < ? ORDER BY id LIMIT ?')
+  );
+}
