@@ -13,6 +13,7 @@ import { openEngine } from '../../engine/openEngine';
 import { createSearchHistory } from '../../user-data/createSearchHistory';
 import { createStorageAccess } from '../access/createStorageAccess';
 import { createIndexManager } from './createIndexManager';
+import { addExclusion } from './settingsUpdates';
 
 async function launchManager(storage: TestStorage, deviceState?: Partial<FakeDeviceState>) {
   const device = createFakeDevice(deviceState);
@@ -154,6 +155,17 @@ test('a new root is indexed without a further command', async () => {
   await waitForJob('done');
 
   expect(await searchNames(engine, 'pear')).toEqual(['c.txt']);
+});
+
+test('concurrent updates of one setting both take effect', async () => {
+  const { manager } = await launchAndStartJob();
+
+  await Promise.all([
+    manager.updateSettings(addExclusion('/first')),
+    manager.updateSettings(addExclusion('/second')),
+  ]);
+
+  expect(manager.store.getState().settings.excludedPaths).toEqual(['/first', '/second']);
 });
 
 test('invalid settings are rejected and change nothing', async () => {

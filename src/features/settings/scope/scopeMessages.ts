@@ -101,7 +101,8 @@ export function findExclusionError(
   if (exclusion !== undefined) {
     return `${name} is already excluded, as part of ${formatDirectoryName(exclusion, volumes)}`;
   }
-  return hasScannedRoot({ ...scope, excludedPaths: [...scope.excludedPaths, path] })
-    ? null
-    : `Excluding ${name} would leave nothing to search. Choose a folder inside it.`;
+  const narrowedScope = { ...scope, excludedPaths: [...scope.excludedPaths, path] };
+  return hasScannedRoot(scope) && !hasScannedRoot(narrowedScope)
+    ? `Excluding ${name} would leave nothing to search. Choose a folder inside it.`
+    : null;
 }

@@ -1,0 +1,28 @@
+import { describeFailure, describeJob, formatJobOutcome } from './jobMessages';
+
+const COMPLETED_JOB = { state: 'done', errorCode: null, scannedCount: 9, skippedCount: 0 } as const;
+
+test.each([
+  { scannedCount: 0, indexedCount: 0, totalCount: 0, expected: 'No files found' },
+  { scannedCount: 9, indexedCount: 0, totalCount: 0, expected: 'Ready to search by name' },
+  { scannedCount: 9, indexedCount: 0, totalCount: 9, expected: 'Everything is up to date' },
+  { scannedCount: 9, indexedCount: 1, totalCount: 9, expected: 'Ready to search' },
+])(
+  'a job that scanned $scannedCount and indexed $indexedCount of $totalCount files is titled $expected',
+  ({ totalCount, expected, ...counts }) => {
+    expect(describeJob({ ...COMPLETED_JOB, ...counts }, totalCount).title).toBe(expected);
+  },
+);
+
+test.each([
+  { indexedCount: 0, skippedCount: 0, expected: 'The index is up to date' },
+  { indexedCount: 1, skippedCount: 0, expected: 'Index updated: 1 file read' },
+  { indexedCount: 0, skippedCount: 2, expected: 'Index updated: 2 skipped' },
+  { indexedCount: 1200, skippedCount: 2, expected: 'Index updated: 1,200 files read, 2 skipped' },
+])('a completed job is summarized as $expected', ({ expected, ...counts }) => {
+  expect(formatJobOutcome({ ...COMPLETED_JOB, ...counts })).toBe(expected);
+});
+
+test('a failure before any file is indexed does not offer a search', () => {
+  expect(describeFailure('disk-full', 0).message).toBe('Free up some space, then try again.');
+});
