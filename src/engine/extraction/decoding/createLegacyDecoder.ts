@@ -11,15 +11,13 @@ import { detect } from 'jschardet';
 import { ExtractionError } from '../ExtractionError';
 import type { ByteSlice } from './readSlices';
 
-/**
- * The WHATWG label of each encoding that jschardet may name. Windows-1250 and Windows-874 are
- * absent, because it then names them for Western text too, and `Peña` becomes `Peńa`.
- */
+/** The WHATWG label of each encoding that jschardet may name. */
 const ENCODING_LABELS: Readonly<Record<string, string>> = {
   ascii: 'windows-1252',
   'utf-8': 'utf-8',
   'utf-16-be': 'utf-16be',
   'utf-16-le': 'utf-16le',
+  'windows-1250': 'windows-1250',
   'windows-1251': 'windows-1251',
   'windows-1252': 'windows-1252',
   'windows-1253': 'windows-1253',
@@ -33,6 +31,10 @@ const ENCODING_LABELS: Readonly<Record<string, string>> = {
   'euc-jp': 'euc-jp',
   cp949: 'euc-kr',
 };
+
+/** Given only a few words, jschardet names these for Western text such as `café au lait`. */
+const LONG_SAMPLE_ENCODINGS = ['windows-1250', 'windows-1253', 'windows-1255'];
+const LONG_SAMPLE_LENGTH = 500;
 
 const EXAMINED_LENGTH = 64 * 1024;
 
@@ -63,7 +65,10 @@ function findDeclaredEncoding(bytes: Uint8Array, pattern: RegExp | undefined): s
 
 function detectEncoding(bytes: Uint8Array): string {
   const sample = selectSample(isomorphicDecode(bytes.subarray(0, EXAMINED_LENGTH)));
-  const { encoding, mimeType } = detect(sample, { detectEncodings: Object.keys(ENCODING_LABELS) });
+  const { encoding, mimeType } = detect(sample, {
+    detectEncodings: Object.keys(ENCODING_LABELS),
+    excludeEncodings: sample.length < LONG_SAMPLE_LENGTH ? LONG_SAMPLE_ENCODINGS : undefined,
+  });
   const label = ENCODING_LABELS[encoding?.toLowerCase() ?? ''];
   if (label === undefined) {
     throw new ExtractionError(

@@ -1,6 +1,6 @@
 /** Each read is a native round trip, so blocks are large. Each slice is parsed in one task. */
 const BLOCK_LENGTH = 512 * 1024;
-const SLICE_LENGTH = 16 * 1024;
+const SLICE_LENGTH = 8 * 1024;
 
 const MAX_CONTINUATION_BYTE_COUNT = 3;
 

@@ -20,9 +20,11 @@ interface Slide {
 export const extractOdp = createOdfExtractor(async function* extractSlides(archive) {
   const finishedSlides: Slide[] = [];
   const rules = createSlideRules(finishedSlides, await readMasterPages(archive));
-  const takeSlides = () => finishedSlides.splice(0);
+  const batches = streamContent(archive, 'office:presentation', rules, () =>
+    finishedSlides.splice(0),
+  );
   let pageNumber = 0;
-  for await (const slides of streamContent(archive, 'office:presentation', rules, takeSlides)) {
+  for await (const slides of batches) {
     for (const { title, body, inheritedText, objectPartNames } of slides) {
       pageNumber += 1;
       yield { text: title + body + inheritedText, pageNumber, pageLabel: title };

@@ -28,11 +28,13 @@ test.each([
 test.each([
   { encoding: 'windows-1252', text: FRENCH_TEXT },
   { encoding: 'windows-1252', text: 'El niño' },
+  { encoding: 'windows-1252', text: 'café au lait' },
+  { encoding: 'windows-1250', text: 'Umowa została podpisana wczoraj w Łodzi.\n'.repeat(20) },
   { encoding: 'windows-1251', text: RUSSIAN_TEXT },
   { encoding: 'koi8-r', text: RUSSIAN_TEXT },
-  { encoding: 'windows-1253', text: 'Καλημέρα κόσμε' },
+  { encoding: 'windows-1253', text: 'Καλημέρα κόσμε\n'.repeat(40) },
   { encoding: 'windows-1254', text: 'Günaydın, nasılsınız? Teşekkürler' },
-  { encoding: 'windows-1255', text: 'שלום עולם מה שלומך' },
+  { encoding: 'windows-1255', text: 'שלום עולם מה שלומך\n'.repeat(40) },
   { encoding: 'windows-1256', text: 'مرحبا بالعالم' },
 ])('the single-byte encoding $encoding is decoded', async ({ encoding, text }) => {
   expect(await extractWholeText('a.txt', createSinglebyteEncoder(encoding)(text))).toBe(text);
