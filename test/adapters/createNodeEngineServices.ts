@@ -14,6 +14,7 @@ export interface NodeEngineOptions extends NodeDatabaseOptions {
 
 /** One PDFium thread serves the whole process, as on the phone. */
 const pdfWorker = createWorkerPort(join(__dirname, 'pdfWorker.ts'));
+const pdfPort = pdfWorker.port as PdfReader;
 
 export const terminatePdfWorker = pdfWorker.terminateWorker;
 
@@ -22,7 +23,12 @@ export function createNodeEngineServices(options: NodeEngineOptions): EngineServ
     clock: { getCurrentTimeMs: () => Date.now() },
     databaseProvider: createNodeDatabaseProvider(options),
     fileSystem: createNodeFileSystem(options.volumePaths),
-    pdfReader: pdfWorker.port as PdfReader,
+    // `invokePort` calls only own methods, and the worker's proxy has none.
+    pdfReader: {
+      openDocument: (...args) => pdfPort.openDocument(...args),
+      readPageTexts: (...args) => pdfPort.readPageTexts(...args),
+      closeDocument: (...args) => pdfPort.closeDocument(...args),
+    },
     // Node has no counterpart of the all-files permission.
     storagePermission: {
       isGranted: () => Promise.resolve(true),
