@@ -60,7 +60,7 @@ export function findCountedTerm(leaf: LeafNode): Term | null {
 
 /** Whether one token can be part of occurrences of two of `phrases`. */
 export function canShareToken(phrases: readonly PhraseNode[]): boolean {
-  const termsByPhrase = phrases.map((phrase) => [...new Set(listSpellings(phrase).flat())]);
+  const termsByPhrase = phrases.map((phrase) => listSpellings(phrase).flat());
   return termsByPhrase.some((terms, phraseIndex) => {
     const earlierTerms = termsByPhrase.slice(0, phraseIndex).flat();
     return terms.some((term) =>
@@ -97,7 +97,9 @@ function buildProximityExpression(node: ProximityNode): MatchExpression {
     const text = phraseExpressions[0] ?? null;
     return { text, selectsWholeFiles: text !== null, isExact: false };
   }
-  const [longest = 0, secondLongest = 0] = phrases.map(countPhraseTokens).sort((a, b) => b - a);
+  const [longest = 0, secondLongest = 0] = phrases
+    .map(countPhraseTokens)
+    .sort((left, right) => right - left);
   const spellingsByPhrase = phrases.map(listSpellings);
   const combinationCount = spellingsByPhrase.reduce((count, { length }) => count * length, 1);
   if (

@@ -19,9 +19,11 @@ export function buildTextFilter(leaf: LeafNode, caseSensitive: boolean): TextFil
     return null;
   }
   const requiredCharacters = casesByCharacter.slice(firstIndex);
+  const singleCaseCharacters = requiredCharacters.filter((cases) => cases.length === 1);
   return {
-    textGlob: `*${requiredCharacters.map(formatGlobSet).join('')}*`,
-    foldedCharactersGlob: `*${formatGlobSet([...new Set(requiredCharacters.flat())])}*`,
+    literalGlob: `*${requiredCharacters.map(formatGlobSet).join('')}*`,
+    anyCharacterGlob: `*${formatGlobSet([...new Set(requiredCharacters.flat())])}*`,
+    characterGlobs: [...new Set(singleCaseCharacters.map((cases) => `*${formatGlobSet(cases)}*`))],
   };
 }
 

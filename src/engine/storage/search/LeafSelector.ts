@@ -1,9 +1,12 @@
 /** A word query as SQL needs it. */
 
-/** A chunk passes if its `text` or its `folded_characters` match, or the latter are unknown. */
+/** A chunk passes if its text has a literal, or if folding can have produced that literal. */
 export interface TextFilter {
-  readonly textGlob: string;
-  readonly foldedCharactersGlob: string;
+  readonly literalGlob: string;
+  /** Matches a text that has any character of the literal. */
+  readonly anyCharacterGlob: string;
+  /** Each matches a text that has one character of the literal. */
+  readonly characterGlobs: readonly string[];
 }
 
 export interface NameFilter {

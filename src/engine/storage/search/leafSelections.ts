@@ -2,8 +2,15 @@
 
 import type { Database } from '../../../ports/Database';
 import { CHUNK_SEQUENCE_BITS, getChunkId } from '../indexSchema';
-import type { LeafSelector } from './LeafSelector';
-import { embedSql, selectRows, sql, uniteSelections, type SqlFragment } from './sql';
+import type { LeafSelector, TextFilter } from './LeafSelector';
+import {
+  embedSql,
+  joinConditions,
+  selectRows,
+  sql,
+  uniteSelections,
+  type SqlFragment,
+} from './sql';
 
 const SEQUENCE_BITS = embedSql(CHUNK_SEQUENCE_BITS);
 
@@ -129,10 +136,7 @@ function selectChunkIds({
       SELECT id FROM chunks WHERE id >> ${SEQUENCE_BITS} IN (
         SELECT rowid >> ${SEQUENCE_BITS} FROM chunk_index WHERE chunk_index MATCH ${matchExpression})`;
   }
-  const condition = textFilter
-    ? sql`(coalesce(folded_characters GLOB ${textFilter.foldedCharactersGlob}, TRUE)
-        OR text GLOB ${textFilter.textGlob})`
-    : sql`TRUE`;
+  const condition = textFilter ? formatTextFilter(textFilter) : sql`TRUE`;
   if (matchExpression === null) {
     return sql`SELECT id FROM chunks WHERE ${condition}`;
   }
@@ -140,4 +144,17 @@ function selectChunkIds({
   return sql`
     SELECT chunk_index.rowid AS id FROM chunk_index ${chunksJoin}
     WHERE chunk_index MATCH ${matchExpression} AND ${condition}`;
+}
+
+function formatTextFilter({
+  literalGlob,
+  anyCharacterGlob,
+  characterGlobs,
+}: TextFilter): SqlFragment {
+  const hasEveryCharacter = joinConditions(
+    characterGlobs.map((glob) => sql`(folded_characters GLOB ${glob} OR text GLOB ${glob})`),
+    'AND',
+  );
+  return sql`(folded_characters IS NULL OR text GLOB ${literalGlob}
+    OR (folded_characters GLOB ${anyCharacterGlob} AND ${hasEveryCharacter}))`;
 }
