@@ -52,7 +52,7 @@ async function launchApp(page: Page, appUrl: URL, options: LaunchOptions): Promi
   });
   addCleanup(server.close);
 
-  await emulatePhone(page, JSON.stringify(timedOptions));
+  await emulatePhone(page, JSON.stringify({ ...timedOptions, files: undefined }));
   await page.goto(`/?servicesPort=${server.port}`);
   await page.getByRole('button').first().waitFor();
   return storage;
