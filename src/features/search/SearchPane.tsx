@@ -1,5 +1,6 @@
 import CircleStop from 'lucide-react-native/icons/circle-stop';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -40,7 +41,7 @@ export function SearchPane(props: SearchPaneProps) {
   );
 }
 
-function ReadyContent(props: SearchPaneProps) {
+const ReadyContent = memo(function ReadyContent(props: SearchPaneProps) {
   const results = useSearchState(getCurrentResults);
   const hasIndex = useStore(useRuntime().indexManager.store, (state) => state.hasIndex);
 
@@ -54,7 +55,7 @@ function ReadyContent(props: SearchPaneProps) {
     return <NoResults resultSet={results.resultSet} />;
   }
   return <IdlePane onFocusField={props.onFocusField} />;
-}
+});
 
 interface PhaseOverlayProps {
   readonly phase: Exclude<SearchPhase, 'ready'>;

@@ -1,4 +1,4 @@
-import { useLayoutEffect, useRef } from 'react';
+import { memo, useCallback, useLayoutEffect, useRef } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View, type TextInputInstance } from 'react-native';
 
 import type { FileSelection } from '../../domain/file-operations/createFileSelection';
@@ -12,7 +12,7 @@ import {
 import { Screen, SelectionActionBar, SelectionTopBar } from '../../ui';
 import { QueryOptionsBar } from './query/QueryOptionsBar';
 import { ScopeBar } from './query/ScopeBar';
-import { SearchBar } from './query/SearchBar';
+import { SearchBar, type SearchBarProps } from './query/SearchBar';
 import { SearchPane } from './SearchPane';
 import { useSearchSession, useSearchState } from './SearchSessionContext';
 import type { LoadedResults } from './session/loadResults';
@@ -27,6 +27,7 @@ export function SearchScreen({ route: { params } }: TabScreenProps<'Search'>) {
   const backIndex = useSearchState(findBackIndex);
   const { selection, isSelecting } = useFileSelection();
   const inputRef = useRef<TextInputInstance>(null);
+  const focusField = useCallback(() => inputRef.current?.focus(), []);
 
   useSearchFeedback();
   useSettingsSync();
@@ -46,22 +47,26 @@ export function SearchScreen({ route: { params } }: TabScreenProps<'Search'>) {
       {isSelecting && results && <ResultSelectionTopBar selection={selection} results={results} />}
       {/* Stays mounted, so that a dismissed notice does not return after a selection. */}
       <View style={isSelecting && styles.hidden}>
-        <SearchBar inputRef={inputRef} />
-        <QueryOptionsBar />
-        <ScopeBar />
-        <IndexBanners />
+        <SearchHeader inputRef={inputRef} />
       </View>
       <KeyboardAvoidingView behavior="padding" style={styles.body}>
-        <SearchPane
-          selection={selection}
-          isSelecting={isSelecting}
-          onFocusField={() => inputRef.current?.focus()}
-        />
+        <SearchPane selection={selection} isSelecting={isSelecting} onFocusField={focusField} />
       </KeyboardAvoidingView>
       {isSelecting && <ResultSelectionActionBar selection={selection} />}
     </Screen>
   );
 }
+
+const SearchHeader = memo(function SearchHeader({ inputRef }: SearchBarProps) {
+  return (
+    <>
+      <SearchBar inputRef={inputRef} />
+      <QueryOptionsBar />
+      <ScopeBar />
+      <IndexBanners />
+    </>
+  );
+});
 
 interface SelectionBarProps {
   readonly selection: FileSelection;

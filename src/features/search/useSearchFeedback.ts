@@ -2,7 +2,6 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { AccessibilityInfo, Keyboard } from 'react-native';
 
-import { useRuntime } from '../../state/RuntimeContext';
 import { haptics } from '../../ui';
 import { formatCount } from '../../ui/format';
 import { useSearchSession } from './SearchSessionContext';
@@ -11,20 +10,7 @@ import { getCurrentResults, type SearchState } from './session/SearchState';
 /** While the screen is focused, drives the keyboard, haptics and screen reader announcements. */
 export function useSearchFeedback(): void {
   const { store } = useSearchSession();
-  const { jobStore } = useRuntime().engine.indexer;
-
   useFocusEffect(useCallback(() => store.subscribe(giveSearchFeedback), [store]));
-  useFocusEffect(
-    useCallback(
-      () =>
-        jobStore.subscribe((job, previousJob) => {
-          if (job.state === 'failed' && previousJob.state !== 'failed') {
-            haptics.playReject();
-          }
-        }),
-      [jobStore],
-    ),
-  );
 }
 
 function giveSearchFeedback(state: SearchState, previousState: SearchState): void {

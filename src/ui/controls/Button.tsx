@@ -13,6 +13,7 @@ import {
   spacing,
   useTheme,
   type ColorPair,
+  type ColorToken,
 } from '../theme';
 import { InsetPressable } from './InsetPressable';
 
@@ -34,6 +35,8 @@ export interface ButtonProps extends LabeledAction {
   /** 40, 48 or 56 dp high. `footer` buttons share the width of their row equally. */
   readonly size?: 'small' | 'medium' | 'footer';
   readonly icon?: LucideIcon;
+  /** Replaces the variant's label color, for a text button on a tinted surface. */
+  readonly color?: ColorToken;
   readonly isDisabled?: boolean;
   /** Shows a spinner instead of the icon, and ignores presses. */
   readonly isBusy?: boolean;
@@ -47,6 +50,7 @@ export function Button({
   variant = 'filled',
   size = 'medium',
   icon,
+  color,
   isDisabled = false,
   isBusy = false,
   'aria-label': ariaLabel,
@@ -55,8 +59,8 @@ export function Button({
   const styles = useStyles();
   const { colors } = useTheme();
   const hasFill = VARIANT_COLORS[variant].background !== 'transparent';
-  const { background, foreground } =
-    isDisabled && hasFill ? DISABLED_COLORS : VARIANT_COLORS[variant];
+  const colorPair = isDisabled && hasFill ? DISABLED_COLORS : VARIANT_COLORS[variant];
+  const foreground = color ?? colorPair.foreground;
 
   return (
     <InsetPressable
@@ -64,7 +68,7 @@ export function Button({
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
       onPress={onPress}
-      backgroundColor={background}
+      backgroundColor={colorPair.background}
       rippleColor={foreground}
       style={[
         styles.target,

@@ -64,7 +64,15 @@ export function Banner({
       </View>
       {action && (
         <View style={styles.buttons}>
-          {onDismiss && <Button label="Dismiss" size="small" variant="text" onPress={onDismiss} />}
+          {onDismiss && (
+            <Button
+              label="Dismiss"
+              size="small"
+              variant="text"
+              color={foreground}
+              onPress={onDismiss}
+            />
+          )}
           <Button {...action} size="small" variant={tone === 'error' ? 'destructive' : 'filled'} />
         </View>
       )}

@@ -20,7 +20,7 @@ import { useSearchSession, useSearchState } from '../SearchSessionContext';
 import { formatQueryError } from './formatQueryError';
 import { isPatternSyntax } from './syntaxes';
 
-interface SearchBarProps {
+export interface SearchBarProps {
   readonly inputRef: RefObject<TextInputInstance | null>;
 }
 

@@ -42,7 +42,7 @@ test('Proximity names the distance that is out of range', () => {
 });
 
 test.each([
-  { text: 'x[abc', expected: 'The “[” at character 2 is missing its closing “]”.' },
+  { text: 'x[abc', expected: 'The “[” at character 2 needs a closing bracket “]”.' },
   { text: 'x(abc', expected: 'The “(” at character 2 is missing its closing “)”.' },
   { text: 'abc)', expected: 'The “)” at character 4 is missing its opening “(”.' },
   { text: '[z-a]', expected: '“z-a” at character 2 isn’t a range of characters.' },

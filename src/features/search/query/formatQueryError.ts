@@ -35,7 +35,7 @@ function formatPatternError(details: QueryErrorDetails): string {
   const fragment = formatFragment(details);
   switch (details.regexReason) {
     case 'missing-closing-bracket':
-      return `The “[”${location} is missing its closing “]”.`;
+      return `The “[”${location} needs a closing bracket “]”.`;
     case 'missing-closing-parenthesis':
       return `The “(”${location} is missing its closing “)”.`;
     case 'missing-opening-parenthesis':

@@ -5,9 +5,7 @@ import Files from 'lucide-react-native/icons/files';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Timer from 'lucide-react-native/icons/timer';
-import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { useStore } from 'zustand';
 
 import type { ResultSet, Suggestion } from '../../../engine/search/SearchEngine';
 import type { IndexStatistics } from '../../../engine/storage/IndexReader';
@@ -86,31 +84,15 @@ export function NoResults({ resultSet }: { readonly resultSet: ResultSet }) {
 function UpdateIndexItem() {
   const { isGranted, requestAccess } = useStorageAccess();
   const { isUpdating, startUpdate } = useIndexUpdate();
-  const isJobDone = useStore(useRuntime().engine.indexer.jobStore, (job) => job.state === 'done');
-  const [wasPressed, setWasPressed] = useState(false);
-
-  function updateIndex(): void {
-    setWasPressed(true);
-    startUpdate();
-  }
-
-  function getDescription(): string {
-    if (!isGranted) {
-      return 'Turn on file access to update the index';
-    }
-    if (isUpdating) {
-      return 'Updating the index…';
-    }
-    return wasPressed && isJobDone ? 'The index is up to date' : 'Update the index now';
-  }
+  const updateLabel = isUpdating ? 'Updating the index…' : 'Update the index now';
 
   return (
     <ListItem
       icon={RefreshCw}
       title="Added the file recently?"
-      description={getDescription()}
+      description={isGranted ? updateLabel : 'Turn on file access to update the index'}
       hasChevron
-      onPress={isGranted ? updateIndex : requestAccess}
+      onPress={isGranted ? startUpdate : requestAccess}
     />
   );
 }

@@ -4,23 +4,26 @@ import { LayoutAnimation } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import type { ResultItem } from '../../../engine/search/SearchEngine';
+import { useRootNavigation } from '../../../state/routes';
 import { durationsMs } from '../../../ui';
 import { useSearchSession } from '../SearchSessionContext';
 import { getCurrentResults, type SearchState } from '../session/SearchState';
+
+/** It applies to the whole next commit, so it leaves views that mount or unmount alone. */
+const ROW_ANIMATION = { duration: durationsMs.medium, update: { type: 'easeInEaseOut' } } as const;
 
 /** Animates the removal of rows. Returns a function to call before a row changes its height. */
 export function useRowAnimation(listRef: RefObject<FlashListRef<ResultItem> | null>): () => void {
   const { store } = useSearchSession();
   const isMotionReduced = useReducedMotion();
+  const navigation = useRootNavigation();
 
   const animateNextLayout = useCallback(() => {
-    if (!isMotionReduced) {
+    if (!isMotionReduced && navigation.isFocused()) {
       listRef.current?.prepareForLayoutAnimationRender();
-      LayoutAnimation.configureNext(
-        LayoutAnimation.create(durationsMs.medium, 'easeInEaseOut', 'opacity'),
-      );
+      LayoutAnimation.configureNext(ROW_ANIMATION);
     }
-  }, [isMotionReduced, listRef]);
+  }, [isMotionReduced, listRef, navigation]);
 
   useEffect(
     () =>

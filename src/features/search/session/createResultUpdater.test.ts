@@ -34,3 +34,18 @@ test('a page that failed to load can be requested again', async () => {
   expect(getResults().hasPageError).toBe(false);
   expect(listNames()).toHaveLength(60);
 });
+
+test('a failed sync can be retried while the field is empty', async () => {
+  const { session, searchFor, waitForSearch, getState, getResults } =
+    await createTestSearchSession(FILES);
+  await searchFor('apple');
+  session.narrowScope();
+  jest.spyOn(getResults().resultSet, 'syncWithIndex').mockRejectedValueOnce(new Error('Injected'));
+  await session.syncResults();
+  expect(getState().phase).toBe('failed');
+
+  session.retrySearch();
+  await waitForSearch();
+
+  expect(getState()).toMatchObject({ phase: 'ready', scopeDepth: 1 });
+});

@@ -125,7 +125,8 @@ export function createSearchSession({
     changeOptions,
     setMode: (mode) => store.setState({ mode }),
     stopSearch: () => interruptSearch({ phase: 'stopped' }),
-    retrySearch: () => (isEmptyQuery(store.getState().query) ? refreshResults() : submitQuery()),
+    retrySearch: () =>
+      isEmptyQuery(store.getState().query) ? syncActions.refreshResults() : submitQuery(),
     clearQuery: () => clearQueryAtDepth(store.getState().scopeDepth),
     narrowScope: () => clearQueryAtDepth(store.getState().resultStack.length),
     returnToResults,

@@ -1,5 +1,4 @@
 import CirclePause from 'lucide-react-native/icons/circle-pause';
-import DatabaseBackup from 'lucide-react-native/icons/database-backup';
 import HardDrive from 'lucide-react-native/icons/hard-drive';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState } from 'react';
@@ -10,7 +9,7 @@ import { useRuntime } from '../../../state/RuntimeContext';
 import { useIndexStatistics } from '../../../state/useIndexStatistics';
 import { useRunAction } from '../../../state/useRunAction';
 import { useStorageAccess } from '../../../state/useStorageAccess';
-import { AccessBanner, Banner, IndexStatusBar } from '../../../ui';
+import { AccessBanner, Banner, IndexResetBanner, IndexStatusBar } from '../../../ui';
 import { useDelayedValue } from '../useDelayedValue';
 import { findJobNotice, hasVisibleProgress, type JobNoticeKind } from './indexStatusRules';
 import { useIndexUpdate } from './useIndexUpdate';
@@ -62,14 +61,7 @@ export function IndexBanners() {
   }
   return (
     <>
-      {wasIndexReset && (
-        <Banner
-          icon={DatabaseBackup}
-          title="The index was damaged"
-          message="We started a new one. Your files, settings and history are safe."
-          onDismiss={() => indexManager.dismissResetNotice()}
-        />
-      )}
+      {wasIndexReset && <IndexResetBanner onDismiss={() => indexManager.dismissResetNotice()} />}
       {noticeKind && <JobNotice key={noticeKind} kind={noticeKind} />}
       {isStatusBarVisible && (
         <IndexStatusBar

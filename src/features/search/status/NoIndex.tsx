@@ -1,12 +1,10 @@
 import Database from 'lucide-react-native/icons/database';
 
-import { useRootNavigation } from '../../../state/routes';
 import { EmptyState } from '../../../ui';
 import { useIndexUpdate } from './useIndexUpdate';
 
 export function NoIndex() {
-  const navigation = useRootNavigation();
-  const { isUpdating } = useIndexUpdate();
+  const { isUpdating, startUpdate } = useIndexUpdate();
 
   if (isUpdating) {
     return (
@@ -22,7 +20,7 @@ export function NoIndex() {
       icon={Database}
       title="Nothing to search yet"
       message="Build the index once and every word in your files becomes searchable."
-      action={{ label: 'Build index', onPress: () => navigation.navigate('IndexSetup') }}
+      action={{ label: 'Build index', onPress: startUpdate }}
     />
   );
 }

@@ -1,5 +1,5 @@
 import type { IndexJob } from '../../../engine/indexing/IndexJob';
-import type { IndexStatistics } from '../../../engine/storage/IndexReader';
+import { isIndexIncomplete, type IndexStatistics } from '../../../engine/storage/IndexReader';
 
 export type JobNoticeKind = 'disk-full' | 'failed' | 'incomplete';
 
@@ -12,7 +12,7 @@ export function hasVisibleProgress(
 ): boolean {
   switch (job.state) {
     case 'scanning':
-      return job.kind === 'rebuild' || isIndexIncomplete(statistics);
+      return job.kind === 'rebuild' || isKnownIncomplete(statistics);
     case 'extracting':
       return job.queuedCount !== 0;
     case 'paused':
@@ -31,14 +31,12 @@ export function findJobNotice(
       return job.errorCode === 'disk-full' ? 'disk-full' : 'failed';
     case 'idle':
     case 'cancelled':
-      return isIndexIncomplete(statistics) ? 'incomplete' : null;
+      return isKnownIncomplete(statistics) ? 'incomplete' : null;
     default:
       return null;
   }
 }
 
-function isIndexIncomplete(statistics: Completeness | undefined): boolean {
-  return (
-    statistics !== undefined && (statistics.pendingCount > 0 || statistics.updatedAtMs === null)
-  );
+function isKnownIncomplete(statistics: Completeness | undefined): boolean {
+  return statistics !== undefined && isIndexIncomplete(statistics);
 }
