@@ -52,7 +52,7 @@ test('a spreadsheet and its sheet list', async ({ page, launchApp }) => {
 for (const { name, queryText, fileName } of [
   { name: '07c-viewer-code', queryText: 'deposit', fileName: 'booking.ts' },
   { name: 'viewer-csv', queryText: 'winter', fileName: 'payments.csv' },
-  { name: 'viewer-right-to-left', queryText: 'عمان', fileName: 'رحلة عمّان.txt' },
+  { name: 'viewer-right-to-left', queryText: 'الفندق', fileName: 'رحلة عمّان.txt' },
   { name: 'viewer-no-hits', queryText: 'epub', fileName: 'How Rivers Move.epub' },
 ]) {
   test(`the text of ${fileName}`, async ({ page, launchApp }) => {

@@ -99,8 +99,8 @@ function NoTextNotice({ file, skipReason }: NoTextNoticeProps) {
   return skipReason === null ? (
     <EmptyState
       icon={FileIcon}
-      title="This file is empty"
-      message="There’s no text in it to show."
+      title={file.sizeBytes === 0 ? 'This file is empty' : 'This file has no text'}
+      message="There’s nothing to read here."
       action={action}
     />
   ) : (

@@ -9,7 +9,6 @@ import type { SearchQuery } from '../../engine/query/SearchQuery';
 import type { DocumentOutline } from '../../engine/storage/IndexReader';
 import { useRuntime } from '../../state/RuntimeContext';
 import { DocumentContext, HitsContext } from './blocks/contexts';
-import { FailureNotice } from './DocumentNotice';
 import { HIT_INDICATOR_WIDTH, HitPositionIndicator } from './hits/HitPositionIndicator';
 import { createBlockReader } from './layout/createBlockReader';
 import { LocationTitle } from './pages/LocationTitle';
@@ -26,7 +25,7 @@ interface FullTextProps {
   readonly activeHit: TextRange | undefined;
   /** The text scrolls to `activeHit` whenever this is a different object. */
   readonly selection: object;
-  readonly onRetry: () => void;
+  readonly onFailure: () => void;
 }
 
 export function FullText({
@@ -36,11 +35,10 @@ export function FullText({
   hits,
   activeHit,
   selection,
-  onRetry,
+  onFailure,
 }: FullTextProps) {
-  const { blockWindow, showOffset } = useBlockWindow(fileName, outline);
+  const { blockWindow, showOffset } = useBlockWindow(fileName, outline, onFailure);
   const content = useStore(blockWindow.store, (state) => state.content);
-  const hasFailed = useStore(blockWindow.store, (state) => state.hasFailed);
   const hasHits = hits.length > 0;
   const documentView = useDocumentView(fileName, outline, hasHits);
   const highlightedHits = useMemo(() => ({ hits, activeHit }), [hits, activeHit]);
@@ -48,9 +46,6 @@ export function FullText({
   const showActiveHit = useEffectEvent(() => showOffset(activeHit?.start ?? 0));
   useEffect(() => showActiveHit(), [selection]);
 
-  if (hasFailed) {
-    return <FailureNotice onRetry={onRetry} />;
-  }
   if (!content) {
     return <TextSkeleton />;
   }
@@ -69,11 +64,15 @@ export function FullText({
   );
 }
 
-function useBlockWindow(fileName: string, outline: DocumentOutline) {
+function useBlockWindow(fileName: string, outline: DocumentOutline, onFailure: () => void) {
   const { indexReader } = useRuntime().engine;
   const { height } = useWindowDimensions();
   const [blockWindow] = useState(() =>
-    createBlockWindow(createBlockReader(indexReader, outline, fileName), outline.textLength),
+    createBlockWindow(
+      createBlockReader(indexReader, outline, fileName),
+      outline.textLength,
+      onFailure,
+    ),
   );
   return { blockWindow, showOffset: (offset: number) => blockWindow.moveTo(offset, height) };
 }
@@ -90,8 +89,8 @@ function useDocumentView(fileName: string, outline: DocumentOutline, hasHits: bo
   const bottomInset = hasHits ? 0 : insets.bottom;
 
   return useMemo(
-    () => ({ outline, pageKind, viewportWidth, fontScale, bottomInset }),
-    [outline, pageKind, viewportWidth, fontScale, bottomInset],
+    () => ({ fileName, outline, pageKind, viewportWidth, fontScale, bottomInset }),
+    [fileName, outline, pageKind, viewportWidth, fontScale, bottomInset],
   );
 }
 

@@ -27,6 +27,7 @@ export function TextDocument({
   path,
   initialMode,
   initialHitIndex,
+  onRetry,
   ...paneProps
 }: TextDocumentProps) {
   const documentHits = useDocumentHits(paneProps.outline.contentId, paneProps.query);
@@ -34,11 +35,20 @@ export function TextDocument({
   const [chosenMode, setChosenMode] = useState(initialMode);
   // Each selection is a new object, so selecting the current hit scrolls back to it.
   const [selection, setSelection] = useState({ hitIndex: initialHitIndex });
+  const [hasTextFailed, setHasTextFailed] = useState(false);
 
   const mode = status === 'complete' && hits.length === 0 ? 'full' : chosenMode;
   const hitIndex = Math.min(selection.hitIndex, hits.length - 1);
   const isHitPending = status === 'loading' && hitIndex < selection.hitIndex;
   const access = useFullViewAccess(path, mode === 'full');
+
+  if (status === 'failed' || hasTextFailed) {
+    return (
+      <ContentPane>
+        <FailureNotice onRetry={onRetry} />
+      </ContentPane>
+    );
+  }
 
   function selectHit(selectedIndex: number): void {
     setSelection({ hitIndex: selectedIndex });
@@ -46,15 +56,13 @@ export function TextDocument({
   }
 
   function renderPane() {
-    if (status === 'failed') {
-      return <FailureNotice onRetry={paneProps.onRetry} />;
-    }
     if (access === 'denied' || mode === 'brief') {
       return (
         <SnippetPane
           {...paneProps}
           documentHits={documentHits}
           isLocked={access === 'denied'}
+          onRetry={onRetry}
           onSelectHit={selectHit}
         />
       );
@@ -62,7 +70,15 @@ export function TextDocument({
     if (access === 'unknown' || isHitPending) {
       return <TextSkeleton />;
     }
-    return <FullText {...paneProps} hits={hits} activeHit={hits[hitIndex]} selection={selection} />;
+    return (
+      <FullText
+        {...paneProps}
+        hits={hits}
+        activeHit={hits[hitIndex]}
+        selection={selection}
+        onFailure={() => setHasTextFailed(true)}
+      />
+    );
   }
 
   return (

@@ -13,13 +13,27 @@ const LINE_WIDTHS_BY_PARAGRAPH = [
   ['95%', '99%', '44%'],
 ] as const;
 
+/** Each step of opening a file mounts its own skeleton, which replaces a visible one without delay. */
+let visibleSkeletonCount = 0;
+
+function useIsSkeletonVisible(): boolean {
+  const [isVisible, setIsVisible] = useState(() => visibleSkeletonCount > 0);
+  useEffect(() => {
+    if (!isVisible) {
+      const timer = setTimeout(() => setIsVisible(true), DELAY_MS);
+      return () => clearTimeout(timer);
+    }
+    visibleSkeletonCount += 1;
+    return () => {
+      visibleSkeletonCount -= 1;
+    };
+  }, [isVisible]);
+  return isVisible;
+}
+
 export function TextSkeleton() {
   const styles = useStyles();
-  const [isVisible, setIsVisible] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setIsVisible(true), DELAY_MS);
-    return () => clearTimeout(timer);
-  }, []);
+  const isVisible = useIsSkeletonVisible();
 
   if (!isVisible) {
     return null;

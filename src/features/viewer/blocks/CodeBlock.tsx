@@ -2,6 +2,7 @@ import { Text, View } from 'react-native';
 
 import { AppText, createThemedStyles, fontFamilies, spacing } from '../../../ui';
 import { containsOffset, type BlockOfKind, type CodeRow } from '../layout/DocumentBlock';
+import { splitCodeTokens } from '../layout/splitCodeTokens';
 import { getBlockWidth, getCodeWidth, getGutterWidth } from './blockWidths';
 import { useDocument, useHits } from './contexts';
 import { PinnedView } from './PinnedView';
@@ -47,13 +48,27 @@ export function CodeBlock({
         {rows.map((row, index) => (
           <Text key={row.start}>
             {index > 0 && '\n'}
-            <SpanContent span={row} variant="code" />
+            <CodeRowContent row={row} />
           </Text>
         ))}
       </AppText>
       {target && <CodeMarker rows={rows} target={target} />}
     </View>
   );
+}
+
+function CodeRowContent({ row }: { readonly row: CodeRow }) {
+  const styles = useStyles();
+  const { fileName } = useDocument();
+  // A continuation can start inside a string.
+  if (row.isContinuation) {
+    return <SpanContent span={row} variant="code" />;
+  }
+  return splitCodeTokens(row, fileName).map((token) => (
+    <Text key={token.start} style={token.kind && styles[token.kind]}>
+      <SpanContent span={token} variant="code" />
+    </Text>
+  ));
 }
 
 function CodeMarker({
@@ -89,6 +104,9 @@ const useStyles = createThemedStyles(({ colors }) => ({
   activeRow: { position: 'absolute', left: 0, right: 0, backgroundColor: colors.surfaceContainer },
   gutter: { backgroundColor: colors.surface },
   lineNumbers: { paddingEnd: spacing.inline, textAlign: 'right' },
+  comment: { color: colors.onSurfaceVariant },
+  string: { color: colors.tertiary },
+  keyword: { fontFamily: fontFamilies.monoSemiBold, color: colors.primary },
   activeLineNumber: { fontFamily: fontFamilies.monoSemiBold, color: colors.onSurface },
   code: { paddingStart: spacing.sm, textAlign: 'left', writingDirection: 'ltr' },
 }));

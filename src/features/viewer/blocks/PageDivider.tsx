@@ -46,7 +46,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
-    paddingTop: spacing.md,
+    paddingTop: spacing.lg,
     paddingStart: gutters.document,
     paddingEnd: gutters.document + spacing.md,
   },

@@ -1,7 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
-import { AppText, getTextAlignment, gutters, spacing, typography } from '../../../ui';
+import { AppText, fontFamilies, getTextAlignment, gutters, spacing, typography } from '../../../ui';
 import type { BlockOfKind } from '../layout/DocumentBlock';
+import { findPage } from '../pages/pageLabels';
+import { useDocument } from './contexts';
 import { SpanContent } from './SpanContent';
 import { SpanMarker, type TargetProps } from './TargetMarker';
 
@@ -12,14 +14,26 @@ export function ProseBlock({
   block,
   target,
 }: TargetProps & { readonly block: BlockOfKind<'prose'> }) {
+  const { outline, pageKind } = useDocument();
+  const [firstRow] = block.rows;
+  const pageLabel = block.isPageStart ? findPage(outline, block.pageNumber)?.label : null;
+  const titleRow = firstRow?.text === pageLabel ? firstRow : null;
+
   return (
     <View style={[styles.block, block.isPageStart && styles.firstBlock]}>
       {block.rows.map((row) => (
-        <View key={row.start} style={[styles.row, row.hasGapAfter && styles.rowWithGap]}>
+        <View
+          key={row.start}
+          style={[
+            styles.row,
+            (row.hasGapAfter || row === titleRow) && styles.rowWithGap,
+            pageKind === 'slide' && styles.slideRow,
+          ]}
+        >
           <AppText
             selectable
             variant="documentBody"
-            style={{ textAlign: getTextAlignment(row.text) }}
+            style={[{ textAlign: getTextAlignment(row.text) }, row === titleRow && styles.title]}
           >
             <SpanContent span={row} variant="documentBody" />
           </AppText>
@@ -41,4 +55,7 @@ const styles = StyleSheet.create({
   firstBlock: { paddingTop: spacing.xl },
   row: { minHeight: typography.documentBody.lineHeight },
   rowWithGap: { marginBottom: typography.documentBody.lineHeight / 2 },
+  // The lines of a slide are list items, long or short.
+  slideRow: { marginBottom: spacing.sm },
+  title: { fontFamily: fontFamilies.serifSemiBold },
 });

@@ -10,6 +10,7 @@ import { useRequiredContext } from '../../../state/useRequiredContext';
 import type { HorizontalBounds } from '../layout/gridColumns';
 
 export interface DocumentView {
+  readonly fileName: string;
   readonly outline: DocumentOutline;
   readonly pageKind: PageKind | null;
   readonly viewportWidth: number;

@@ -11,6 +11,8 @@ export const MAX_PROSE_ROW_LENGTH = 1000;
 /** Consecutive lines that fit a phone's width are a list, an address or a verse. */
 const MAX_SHORT_LINE_COLUMN_COUNT = 40;
 const MAX_INDENT_LENGTH = 8;
+/** A bullet, an item number or a currency sign in a table cell of its own. */
+const TABBED_MARKER_PATTERN = /(^\s*(?:[•◦▪●○■·*–-]|\(?\w{1,3}[.)])|\t\p{Sc})\t/gu;
 const EM_SPACE = '\u2003';
 
 /** `minWrapColumnCount` is `null` for a format in which every line break is deliberate. */
@@ -28,7 +30,9 @@ export function buildProseRows(span: TextSpan, minWrapColumnCount: number | null
     // Blank lines belong to the paragraph before them, or else to the first one.
     const start = index === 0 ? span.start : paragraph.start;
     const end = nextParagraph?.start ?? span.end;
-    const text = HIDDEN_CHARACTER.repeat(paragraph.start - start) + limitIndent(paragraph.text);
+    const text =
+      HIDDEN_CHARACTER.repeat(paragraph.start - start) +
+      limitIndent(paragraph.text).replace(TABBED_MARKER_PATTERN, '$1 ');
     const hasGap = end > paragraph.end || isLong(paragraph) || isLong(nextParagraph);
 
     return splitLongSpan({ start, end, text: text.trimEnd() }, MAX_PROSE_ROW_LENGTH).map((row) => ({

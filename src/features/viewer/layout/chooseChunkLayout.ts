@@ -8,7 +8,7 @@ import { buildCodeRows } from './buildCodeRows';
 import { buildGridRows } from './buildGridRows';
 import { buildProseRows } from './buildProseRows';
 import { startsMidLine, type ChunkContext, type ChunkSource } from './createChunkSource';
-import type { BlockContent } from './DocumentBlock';
+import type { BlockContent, GridRow } from './DocumentBlock';
 import { measureColumns } from './gridColumns';
 import { detectCellSplitter, splitSheetLine, type CellSplitter } from './splitCells';
 import { createSpan } from './textSpans';
@@ -18,6 +18,9 @@ const MIN_WRAP_COLUMN_COUNTS = new Map([
   ['pdf', 30],
   ...['', 'txt', 'text', 'md', 'markdown', 'rst'].map((extension) => [extension, 50] as const),
 ]);
+
+/** Per chunk. */
+const MAX_SAMPLED_ROW_COUNT = 40;
 
 /** Lays out one chunk. The result does not depend on which chunks were laid out before. */
 export type ChunkLayout = (context: ChunkContext) => BlockContent[] | Promise<BlockContent[]>;
@@ -61,6 +64,13 @@ function createProseLayout(minWrapColumnCount: number | null): ChunkLayout {
   };
 }
 
+/** Evenly spaced, and including the first row. */
+function sampleRows(rows: readonly GridRow[]): GridRow[] {
+  const filledRows = rows.filter((row) => row.cells.length > 0);
+  const step = Math.ceil(filledRows.length / MAX_SAMPLED_ROW_COUNT);
+  return filledRows.filter((_row, index) => index % step === 0);
+}
+
 function createGridLayout(
   { pages, textLength }: DocumentOutline,
   source: ChunkSource,
@@ -81,7 +91,7 @@ function createGridLayout(
         readRows(await source.readChunkAt(offset), sheetIndex),
       ),
     );
-    return measureColumns(samples.flatMap((sample) => sample.rows));
+    return measureColumns(samples.flatMap(({ rows }) => sampleRows(rows)));
   });
 
   return async (context) => {

@@ -6,7 +6,7 @@
 import { HIDDEN_CHARACTER, type TextSpan } from './DocumentBlock';
 import { countColumns } from './textSpans';
 
-/** A longer line is a whole paragraph. */
+/** A longer line is a whole paragraph, or lines of a PDF that were joined at their hyphens. */
 const MAX_WRAP_COLUMN_COUNT = 160;
 /** The part of the wrap width that a full line reaches. It allows for proportional fonts. */
 const FULL_LINE_FRACTION = 0.8;
@@ -14,7 +14,7 @@ const MIN_FULL_LINE_COUNT = 3;
 
 const LIST_ITEM_PATTERN = /^\s*(?:[•◦▪●○■–—#>|\uE000-\uF8FF]|[-*+]\s|\(?(?:\d{1,3}|[a-z])[.)]\s)/;
 const UNWRAPPED_LINE_PATTERN = /^#|\S\t|\S {4}|\. ?\. ?\. ?\.|[-=_*]{4}|[{}|]$/;
-const SENTENCE_END_PATTERN = /[.!?:…؟।。！？：]["'”’»)」』]?$/;
+const SENTENCE_END_PATTERN = /[.!?:…؟।。．！？：]["'”’»)」』]?$/;
 const LOWERCASE_START_PATTERN = /^\s*[("“‘]?\p{Ll}/u;
 const UNCAPITALIZED_START_PATTERN = /^\s*[\p{Ll}\p{Lo}]/u;
 const UNSPACED_END_PATTERN = /(?:[\u0E00-\u0EFF\u2E80-\uA4CF\uFF00-\uFF60]|\p{L}-)$/u;
@@ -26,15 +26,15 @@ export function joinWrappedLines(lines: readonly TextSpan[], minColumnCount: num
 
   function isWrapped(text: string, nextText: string): boolean {
     const columnCount = countColumns(text);
-    if (columnCount < minColumnCount || columnCount > MAX_WRAP_COLUMN_COUNT) {
+    const endsSentence = SENTENCE_END_PATTERN.test(text);
+    if (columnCount < minColumnCount || (columnCount > MAX_WRAP_COLUMN_COUNT && endsSentence)) {
       return false;
     }
     if (nextText === '' || LIST_ITEM_PATTERN.test(nextText) || UNWRAPPED_LINE_PATTERN.test(text)) {
       return false;
     }
     return (
-      LOWERCASE_START_PATTERN.test(nextText) ||
-      (columnCount >= fullColumnCount && !SENTENCE_END_PATTERN.test(text))
+      LOWERCASE_START_PATTERN.test(nextText) || (columnCount >= fullColumnCount && !endsSentence)
     );
   }
 
@@ -51,8 +51,9 @@ function findFullColumnCount(texts: readonly string[]): number {
   const columnCounts = texts
     .filter((text, index) => text && UNCAPITALIZED_START_PATTERN.test(texts[index + 1] ?? ''))
     .map(countColumns)
+    .filter((count) => count <= MAX_WRAP_COLUMN_COUNT)
     .sort((first, second) => second - first);
-  const wrapColumnCount = columnCounts[Math.floor(columnCounts.length / 4)] ?? 0;
+  const wrapColumnCount = columnCounts[Math.floor(columnCounts.length / 3)] ?? 0;
   const fullColumnCount = wrapColumnCount * FULL_LINE_FRACTION;
   const fullLineCount = columnCounts.filter((count) => count >= fullColumnCount).length;
   return fullLineCount >= MIN_FULL_LINE_COUNT ? fullColumnCount : Infinity;

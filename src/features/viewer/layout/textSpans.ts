@@ -5,7 +5,7 @@ const FULL_WIDTH_PATTERN = /[\u2E80-\uA4CF\uAC00-\uD7A3\uF900-\uFAFF\uFF00-\uFF6
 
 /** Each matches up to the last boundary of its kind. The best kind is first. */
 const BOUNDARY_PATTERNS = [
-  /^[^]*(?:[.!?…؟।]["'”’»)]?\s+(?=[^\s\p{Ll}])|[。！？][」』”]?)/u,
+  /^[^]*(?:[.!?…؟।]["'”’»)]?\s+(?=[^\s\p{Ll}])|[。．！？][」』”]?)/u,
   /^[^]*\s/,
   /^[^]*[,;，、]/,
 ];

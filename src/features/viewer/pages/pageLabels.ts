@@ -10,6 +10,11 @@ export function findPage(
   return pages.find((page) => page.pageNumber === pageNumber);
 }
 
+/** Front matter counts too, so "Chapter 8" would contradict the title "Chapter 2". */
+function hasChapterTitle(pageKind: PageKind, page: DocumentPage): boolean {
+  return pageKind === 'chapter' && page.label !== null;
+}
+
 /** "Sheet 3 · March", or `null` for a format without pages. */
 export function formatPageTitle(
   outline: DocumentOutline,
@@ -17,9 +22,12 @@ export function formatPageTitle(
   pageNumber: number | null,
 ): string | null {
   const page = findPage(outline, pageNumber);
-  return pageKind && page
-    ? joinDetails(formatPageLabel(pageKind, page.pageNumber), page.label)
-    : null;
+  if (!pageKind || !page) {
+    return null;
+  }
+  return hasChapterTitle(pageKind, page)
+    ? page.label
+    : joinDetails(formatPageLabel(pageKind, page.pageNumber), page.label);
 }
 
 /** "Sheet 3 of 4 · March", "Line 16 of 30", or for prose without pages "Full text · 42%". */
@@ -30,8 +38,11 @@ export function formatLocation(
 ): string {
   const page = findPage(outline, pageNumber);
   if (pageKind && page) {
-    const pageCount = outline.pages.at(-1)?.pageNumber;
-    return joinDetails(formatPageLabel(pageKind, page.pageNumber, pageCount), page.label);
+    const pageCount = outline.pages.length;
+    const position = hasChapterTitle(pageKind, page)
+      ? `${formatNumber(page.pageNumber)} of ${formatNumber(pageCount)}`
+      : formatPageLabel(pageKind, page.pageNumber, pageCount);
+    return joinDetails(position, page.label);
   }
   if (lineNumber !== null) {
     const unit = blockKind === 'grid' ? 'Row' : 'Line';

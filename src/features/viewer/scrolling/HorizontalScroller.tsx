@@ -45,6 +45,7 @@ export function HorizontalScroller({ ref, contentWidth, children }: HorizontalSc
     <Animated.ScrollView
       ref={ref}
       horizontal
+      persistentScrollbar
       scrollEnabled={contentWidth > viewportWidth}
       scrollsChildToFocus={false}
       scrollEventThrottle={1}

@@ -46,7 +46,6 @@ interface BlockWindowState {
   /** `null`, like `location`, until the first move has loaded. */
   readonly content: WindowContent | null;
   readonly location: DocumentLocation | null;
-  readonly hasFailed: boolean;
 }
 
 export interface BlockWindow {
@@ -58,21 +57,20 @@ export interface BlockWindow {
   readonly updateViewport: (changes: Partial<Viewport>) => void;
 }
 
-export function createBlockWindow(readBlock: BlockReader, textLength: number): BlockWindow {
+export function createBlockWindow(
+  readBlock: BlockReader,
+  textLength: number,
+  onFailure: () => void,
+): BlockWindow {
   const store = createStore<BlockWindowState>(() => ({
     content: null,
     location: null,
-    hasFailed: false,
   }));
   const blockHeights = new WeakMap<DocumentBlock, number>();
   let viewport: Viewport = { scrollY: 0, height: 0, contentHeight: 0 };
   let lastTargetId = 0;
   let isMoving = false;
   let isExtending = false;
-
-  function reportFailure(): void {
-    store.setState({ hasFailed: true });
-  }
 
   async function readNeighbor(block: DocumentBlock, edge: Edge): Promise<DocumentBlock | null> {
     const offset = edge === 'start' ? block.start - 1 : block.end;
@@ -152,7 +150,7 @@ export function createBlockWindow(readBlock: BlockReader, textLength: number): B
 
     const nearEdge = findNearEdge(measuredBlocks, viewport, textLength);
     if (nearEdge && !isExtending) {
-      extendWindow(nearEdge.block, nearEdge.edge).catch(reportFailure);
+      extendWindow(nearEdge.block, nearEdge.edge).catch(onFailure);
     }
   }
 
@@ -161,7 +159,7 @@ export function createBlockWindow(readBlock: BlockReader, textLength: number): B
     moveTo(offset, fillHeight) {
       isMoving = true;
       lastTargetId += 1;
-      loadTarget({ id: lastTargetId, offset }, fillHeight).catch(reportFailure);
+      loadTarget({ id: lastTargetId, offset }, fillHeight).catch(onFailure);
     },
     finishMove(targetId) {
       if (targetId === lastTargetId) {

@@ -10,6 +10,7 @@ import type { BlockWindow, WindowContent } from './createBlockWindow';
 
 /** Leaves the target's line in the upper third even if its marker is a line off. */
 const TARGET_VIEWPORT_FRACTION = 0.24;
+const MAX_TARGET_VIEWPORT_FRACTION = 0.31;
 /** Android's smooth scroll takes 250 ms, and reports no end. */
 const SCROLL_TIMEOUT_MS = 400;
 
@@ -45,10 +46,9 @@ export function useTargetScroll(blockWindow: BlockWindow, { blocks, target }: Wi
       measureBounds(targetRowsRef.current, contentView),
       measureHeight(scrollView),
     ]);
-    // The end of the previous page would contradict the page label, so it stays out of view.
     const targetBlock = blocks.find((block) => containsOffset(block, target.offset));
-    const minY = targetBlock?.isPageStart ? rowsBounds.top : 0;
-    const y = Math.max(minY, markerBounds.top - viewportHeight * TARGET_VIEWPORT_FRACTION);
+    const pageTop = targetBlock?.isPageStart ? rowsBounds.top : null;
+    const y = getScrollY(markerBounds.top, pageTop, viewportHeight);
     const animated = reachedTargetId !== null && !isMotionReduced;
 
     scrollView.scrollTo({ y, animated });
@@ -66,6 +66,13 @@ export function useTargetScroll(blockWindow: BlockWindow, { blocks, target }: Wi
       onMarkerLayout: (marker: ViewInstance) => void scrollToMarker(marker),
     },
   };
+}
+
+/** Shows the start of the page if that leaves the marker in the upper third. */
+function getScrollY(markerTop: number, pageTop: number | null, viewportHeight: number): number {
+  return pageTop !== null && markerTop - pageTop <= viewportHeight * MAX_TARGET_VIEWPORT_FRACTION
+    ? pageTop
+    : Math.max(0, markerTop - viewportHeight * TARGET_VIEWPORT_FRACTION);
 }
 
 /** Shows the start of the row if the marker fits too, and else centers the marker beside the gutter. */

@@ -77,12 +77,24 @@ function findRowOffset({ block, top, bottom }: MeasuredBlock, y: number): number
   return block.rows[clamp(rowIndex, 0, block.rows.length - 1)]?.start ?? block.start;
 }
 
+/**
+ * Android clamps `scrollY` to shortened content before it subtracts the removed height, so removing
+ * more than lies below the viewport would move the text. Returns the height that must lie below it.
+ */
+function getReservedHeight(
+  [first]: readonly MeasuredBlock[],
+  { scrollY, height }: Viewport,
+): number {
+  return first && first.bottom <= scrollY - REMOVAL_DISTANCE * height ? first.bottom : 0;
+}
+
 /** Returns the end of the window that needs another block most, with the block that is there now. */
 export function findNearEdge(
   blocks: readonly MeasuredBlock[],
-  { scrollY, height }: Viewport,
+  viewport: Viewport,
   textLength: number,
 ): { edge: Edge; block: DocumentBlock } | null {
+  const { scrollY, height } = viewport;
   const [first] = blocks;
   const last = blocks.at(-1);
   if (!first || !last) {
@@ -90,18 +102,18 @@ export function findNearEdge(
   }
   const startDistance = first.block.start > 0 ? scrollY : Infinity;
   const endDistance = last.block.end < textLength ? last.bottom - scrollY - height : Infinity;
-  if (Math.min(startDistance, endDistance) >= LOAD_DISTANCE * height) {
-    return null;
+  if (startDistance < Math.min(endDistance, LOAD_DISTANCE * height)) {
+    return { edge: 'start', block: first.block };
   }
-  return startDistance < endDistance
-    ? { edge: 'start', block: first.block }
-    : { edge: 'end', block: last.block };
+  const minEndDistance = Math.max(LOAD_DISTANCE * height, getReservedHeight(blocks, viewport));
+  return endDistance < minEndDistance ? { edge: 'end', block: last.block } : null;
 }
 
 export function removeDistantBlocks(
   blocks: readonly MeasuredBlock[],
-  { scrollY, height, contentHeight }: Viewport,
+  viewport: Viewport,
 ): DocumentBlock[] {
+  const { scrollY, height, contentHeight } = viewport;
   // A `scrollY` from before the last change of blocks would select the wrong ones. Each height can
   // be rounded by 1 dp.
   const isViewportCurrent = Math.abs((blocks.at(-1)?.bottom ?? 0) - contentHeight) <= blocks.length;
@@ -109,11 +121,10 @@ export function removeDistantBlocks(
     return blocks.map(({ block }) => block);
   }
   const maxDistance = REMOVAL_DISTANCE * height;
-  const leadingBlocks = blocks.filter(({ top }) => top < scrollY + height + maxDistance);
-  // Android clamps `scrollY` to the shorter content before it subtracts the removed height, so
-  // removing more than lies below the viewport would move the text.
-  const maxRemovedHeight = (leadingBlocks.at(-1)?.bottom ?? 0) - scrollY - height;
+  const maxTop = scrollY + height + Math.max(maxDistance, getReservedHeight(blocks, viewport));
+  const leadingBlocks = blocks.filter(({ top }) => top < maxTop);
+  const endDistance = (leadingBlocks.at(-1)?.bottom ?? 0) - scrollY - height;
   return leadingBlocks
-    .filter(({ bottom }) => bottom > Math.min(scrollY - maxDistance, maxRemovedHeight))
+    .filter(({ bottom }) => bottom > Math.min(scrollY - maxDistance, endDistance))
     .map(({ block }) => block);
 }
