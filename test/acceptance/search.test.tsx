@@ -212,6 +212,16 @@ describe('result rows', () => {
     expect(screen.getAllByTestId('highlight')).toHaveLength(20);
   });
 
+  test('a tapped snippet opens the Viewer at its hit', async () => {
+    await launchApp({ files: { 'a.txt': `red apple ${'and so on '.repeat(20)}green apple` } });
+    await pressRadio('Brief');
+    await searchFor('apple');
+
+    await pressButton(/green apple$/);
+
+    expect(await screen.findByText('2 of 2')).toBeOnTheScreen();
+  });
+
   test('the chevron collapses a row to its first snippet', async () => {
     await launchApp({ files: LONG_FILE });
     await pressRadio('Brief');

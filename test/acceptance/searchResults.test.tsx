@@ -1,7 +1,7 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
 import { DatabaseError } from '../../src/ports/Database';
-import { findResult, pressButton, searchFor } from '../support/appSteps';
+import { findResult, openTab, pressButton, searchFor } from '../support/appSteps';
 import { buildNumberedFiles } from '../support/buildNumberedFiles';
 import { createCallInterceptor } from '../support/createCallInterceptor';
 import { launchApp, pressSystemBack, type TestApp } from '../support/launchApp';
@@ -196,6 +196,21 @@ describe('the state of the index', () => {
     await pressButton(/Update the index now/);
 
     await expectResults(['new.txt']);
+  });
+
+  test('an exclusion removes listed results even if no job follows it', async () => {
+    await launchWithResults({ prepareData: skipLaunchUpdate });
+
+    await openTab('Settings');
+    await pressButton(/^Excluded folders/);
+    await pressButton('Exclude a folder');
+    await pressButton(/^Notes/);
+    await pressButton('Exclude folder');
+    await screen.findByText('Notes is now excluded');
+    await pressSystemBack();
+    await openTab('Search');
+
+    await expectResults(['apple.jpg', 'large.py']);
   });
 
   test('a failed job has a notice that can be dismissed', async () => {

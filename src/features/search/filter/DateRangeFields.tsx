@@ -36,8 +36,7 @@ export function DateRangeFields({ range, isCustom, onChange }: DateRangeFieldsPr
   const { clock, datePicker } = useRuntime().services;
   const runAction = useRunAction();
   const currentTimeMs = clock.getCurrentTimeMs();
-  // On a narrow screen, a check mark would push the last chip to a second line.
-  const chipVariant = useIsCompact() ? 'plain' : 'check';
+  const isCompact = useIsCompact();
 
   function selectPreset(dateRange: DateRange): void {
     onChange({ dateRange, isCustomDateRange: false });
@@ -64,14 +63,14 @@ export function DateRangeFields({ range, isCustom, onChange }: DateRangeFieldsPr
     <>
       <View style={styles.presets}>
         <FilterChip
-          variant={chipVariant}
-          label="Any time"
+          variant="check"
+          label={isCompact ? 'Any' : 'Any time'}
           isSelected={!isCustom && !hasDateRange(range)}
           onPress={() => selectPreset(ANY_DATE)}
         />
         {PRESET_DAY_COUNTS.map((dayCount) => (
           <FilterChip
-            variant={chipVariant}
+            variant="check"
             key={dayCount}
             label={`${dayCount} days`}
             isSelected={!isCustom && findPresetDayCount(range, currentTimeMs) === dayCount}
@@ -79,7 +78,7 @@ export function DateRangeFields({ range, isCustom, onChange }: DateRangeFieldsPr
           />
         ))}
         <FilterChip
-          variant={chipVariant}
+          variant="check"
           label="Custom"
           isSelected={isCustom}
           onPress={() => onChange({ dateRange: range, isCustomDateRange: true })}
@@ -111,6 +110,7 @@ interface DateFieldProps {
 
 function DateField({ label, timeMs, onPress }: DateFieldProps) {
   const styles = useStyles();
+  const hasIcon = !useIsCompact() || timeMs === null;
   const value = timeMs === null ? 'Any date' : formatFullDate(timeMs);
   return (
     <RipplePressable aria-label={`${label}, ${value}`} onPress={onPress} style={styles.field}>
@@ -122,7 +122,7 @@ function DateField({ label, timeMs, onPress }: DateFieldProps) {
           {value}
         </AppText>
       </View>
-      <Icon icon={Calendar} size={iconSizes.medium} />
+      {hasIcon && <Icon icon={Calendar} size={iconSizes.medium} />}
     </RipplePressable>
   );
 }
@@ -131,7 +131,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   presets: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    columnGap: spacing.sm,
+    columnGap: spacing.inline,
     marginVertical: -spacing.sm,
   },
   fields: { flexDirection: 'row', gap: spacing.sm, marginTop: spacing.md },

@@ -40,7 +40,7 @@ export const SYNTAX_HELP: Record<QuerySyntax, SyntaxHelp> = {
     tips: [{ example: 'due date', meaning: 'These words, in this order' }],
   },
   proximity: {
-    description: 'Words close together',
+    description: 'Words close by',
     example: 'oven repair ~5',
     tips: [{ example: 'oven door ~3', meaning: 'At most 3 words between them' }],
   },

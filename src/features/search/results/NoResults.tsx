@@ -12,13 +12,14 @@ import type { IndexStatistics } from '../../../engine/storage/IndexReader';
 import { useRootNavigation } from '../../../state/routes';
 import { useRuntime } from '../../../state/RuntimeContext';
 import { useIndexStatistics } from '../../../state/useIndexStatistics';
+import { useJobCommands } from '../../../state/useJobCommands';
 import { useStorageAccess } from '../../../state/useStorageAccess';
 import { EmptyState, gutters, ListGroup, ListItem } from '../../../ui';
 import { formatCount } from '../../../ui/format';
 import { useSearchSession, useSearchState } from '../SearchSessionContext';
 import type { LoadedResults } from '../session/loadResults';
 import { getScopeResults } from '../session/SearchState';
-import { useIndexUpdate } from '../status/useIndexUpdate';
+import { useIsJobRunning } from '../status/useIsJobRunning';
 import { PARTIAL_RESULTS_MESSAGE } from './ResultNotices';
 
 export function NoResults({ resultSet }: { readonly resultSet: ResultSet }) {
@@ -83,7 +84,8 @@ export function NoResults({ resultSet }: { readonly resultSet: ResultSet }) {
 
 function UpdateIndexItem() {
   const { isGranted, requestAccess } = useStorageAccess();
-  const { isUpdating, startUpdate } = useIndexUpdate();
+  const { startUpdate } = useJobCommands();
+  const isUpdating = useIsJobRunning();
   const updateLabel = isUpdating ? 'Updating the index…' : 'Update the index now';
 
   return (
@@ -122,9 +124,11 @@ function describeSearchedFiles(
   if (!statistics) {
     return undefined;
   }
+  // No-break spaces keep the last word from wrapping alone.
+  const ofAllFiles = `of ${formatCount(statistics.scannedCount, 'file')}`.replaceAll(' ', '\u00A0');
   return statistics.pendingCount > 0
     ? `The text of ${formatCount(statistics.pendingCount, 'file')} hasn’t been read yet, so matches may still appear.`
-    : `We looked in the names and text of ${formatCount(statistics.scannedCount, 'file')}.`;
+    : `We looked in the names and text ${ofAllFiles}.`;
 }
 
 const styles = StyleSheet.create({

@@ -9,6 +9,8 @@ import {
   Button,
   gutters,
   iconSizes,
+  radii,
+  shadows,
   spacing,
   useEntranceStyle,
   useTheme,
@@ -46,7 +48,7 @@ export function RefreshButton() {
       : 'Refresh results';
   return (
     <Animated.View aria-live="polite" style={[styles.refreshButton, entranceStyle]}>
-      <Button icon={RefreshCw} label={label} size="small" onPress={refreshResults} />
+      <Button icon={RefreshCw} label={label} onPress={refreshResults} />
     </Animated.View>
   );
 }
@@ -54,9 +56,11 @@ export function RefreshButton() {
 export function NextPageFooter({ results }: { readonly results: LoadedResults }) {
   const { colors } = useTheme();
   const { loadNextPage } = useSearchSession();
+  const hasRefreshButton = useSearchState((state) => state.pendingChanges !== null);
   const { items, counts, hasPageError } = results;
   if (items.length >= counts.totalCount) {
-    return null;
+    // An empty footer lets the last row scroll clear of the button.
+    return hasRefreshButton ? <View style={styles.footer} /> : null;
   }
 
   const pageNumber = formatNumber(countPages(items.length) + 1);
@@ -85,7 +89,13 @@ export function NextPageFooter({ results }: { readonly results: LoadedResults })
 
 const styles = StyleSheet.create({
   banner: { marginTop: spacing.xs, marginBottom: spacing.xs },
-  refreshButton: { position: 'absolute', bottom: spacing.md, alignSelf: 'center' },
+  refreshButton: {
+    position: 'absolute',
+    bottom: spacing.md,
+    alignSelf: 'center',
+    borderRadius: radii.full,
+    boxShadow: shadows.snackbar,
+  },
   footer: {
     minHeight: 80,
     flexDirection: 'row',

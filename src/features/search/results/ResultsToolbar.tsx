@@ -29,8 +29,8 @@ import { countActiveFilters } from '../filter/activeFilters';
 import { useSearchSession } from '../SearchSessionContext';
 import { countPages, type LoadedResults } from '../session/loadResults';
 
-/** A longer total leaves no room for the long label. */
-const MAX_COUNT_WITH_LONG_LABEL = 999;
+/** A larger total is wide enough to need a shorter label beside it. */
+const MAX_NARROW_TOTAL = 999;
 
 interface ResultsToolbarProps {
   readonly results: LoadedResults;
@@ -110,7 +110,7 @@ interface SearchInResultsButtonProps {
 
 function SearchInResultsButton({ resultCount, onFocusField }: SearchInResultsButtonProps) {
   const styles = useStyles();
-  const isCompact = useIsCompact();
+  const label = getScopeButtonLabel(resultCount, useIsCompact());
   const { narrowScope } = useSearchSession();
   const { isAllowed, requireFeature } = useFeatureGate('searchInResults');
   const isDisabled = resultCount === 0;
@@ -130,12 +130,26 @@ function SearchInResultsButton({ resultCount, onFocusField }: SearchInResultsBut
       style={[styles.scopeButton, isDisabled && styles.disabledButton]}
     >
       <Icon icon={TextSearch} size={iconSizes.medium} />
-      <AppText variant="labelLarge" color="onSurfaceVariant" numberOfLines={1} style={styles.label}>
-        {isCompact || resultCount > MAX_COUNT_WITH_LONG_LABEL ? 'In results' : 'Search in results'}
-      </AppText>
+      {label !== null && (
+        <AppText
+          variant="labelLarge"
+          color="onSurfaceVariant"
+          numberOfLines={1}
+          style={styles.label}
+        >
+          {label}
+        </AppText>
+      )}
       {!isAllowed && <LockBadge />}
     </RipplePressable>
   );
+}
+
+function getScopeButtonLabel(resultCount: number, isCompact: boolean): string | null {
+  if (resultCount > MAX_NARROW_TOTAL) {
+    return isCompact ? null : 'In results';
+  }
+  return isCompact ? 'In results' : 'Search in results';
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
@@ -155,7 +169,9 @@ const useStyles = createThemedStyles(({ colors }) => ({
   summary: { flexGrow: 1 },
   actions: { flexShrink: 1, flexDirection: 'row', alignItems: 'center' },
   scopeButton: {
+    minWidth: MIN_TOUCH_TARGET,
     minHeight: MIN_TOUCH_TARGET,
+    justifyContent: 'center',
     flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',

@@ -15,6 +15,7 @@ import {
   radii,
   spacing,
   typography,
+  useIsCompact,
   useTheme,
 } from '../../../ui';
 
@@ -42,6 +43,7 @@ interface TokenGapStepperProps {
 export function TokenGapStepper({ text, onChangeText }: TokenGapStepperProps) {
   const styles = useStyles();
   const { colors } = useTheme();
+  const isCompact = useIsCompact();
   const tokenGap = parseTokenGap(text);
 
   function addStep(step: number): void {
@@ -49,7 +51,7 @@ export function TokenGapStepper({ text, onChangeText }: TokenGapStepperProps) {
   }
 
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, isCompact && styles.compactContainer]}>
       <View style={styles.row}>
         <AppText aria-hidden variant="labelLarge" style={styles.label}>
           {LABEL}
@@ -91,6 +93,7 @@ export function TokenGapStepper({ text, onChangeText }: TokenGapStepperProps) {
 const useStyles = createThemedStyles(({ colors }) => ({
   // The label starts under the title of the radio row above it.
   container: { gap: spacing.xs, paddingStart: 52, paddingEnd: spacing.sm, paddingBottom: 10 },
+  compactContainer: { paddingStart: spacing.lg },
   row: { flexDirection: 'row', alignItems: 'center' },
   label: { flex: 1 },
   input: {

@@ -7,12 +7,11 @@ import { useStore } from 'zustand';
 import { useRootNavigation } from '../../../state/routes';
 import { useRuntime } from '../../../state/RuntimeContext';
 import { useIndexStatistics } from '../../../state/useIndexStatistics';
-import { useRunAction } from '../../../state/useRunAction';
+import { useJobCommands } from '../../../state/useJobCommands';
 import { useStorageAccess } from '../../../state/useStorageAccess';
 import { AccessBanner, Banner, IndexResetBanner, IndexStatusBar } from '../../../ui';
 import { useDelayedValue } from '../useDelayedValue';
 import { findJobNotice, hasVisibleProgress, type JobNoticeKind } from './indexStatusRules';
-import { useIndexUpdate } from './useIndexUpdate';
 
 /** An update that reads only a few files ends sooner, and the bar would only shift the list. */
 const STATUS_BAR_DELAY_MS = 600;
@@ -45,7 +44,7 @@ const JOB_NOTICES = {
 export function IndexBanners() {
   const { engine, indexManager } = useRuntime();
   const navigation = useRootNavigation();
-  const runAction = useRunAction();
+  const { startUpdate, pauseJob } = useJobCommands();
   const { isGranted, requestAccess } = useStorageAccess();
   const { hasIndex, wasIndexReset } = useStore(indexManager.store);
   const job = useStore(engine.indexer.jobStore);
@@ -67,8 +66,8 @@ export function IndexBanners() {
         <IndexStatusBar
           job={job}
           onOpen={() => navigation.navigate('IndexProgress')}
-          onPause={() => runAction(() => indexManager.pauseJob())}
-          onResume={() => runAction(() => indexManager.resumeJob())}
+          onPause={pauseJob}
+          onResume={startUpdate}
         />
       )}
     </>
@@ -77,7 +76,7 @@ export function IndexBanners() {
 
 /** A dismissal lasts until the next job, which unmounts the notice. */
 function JobNotice({ kind }: { readonly kind: JobNoticeKind }) {
-  const { startUpdate } = useIndexUpdate();
+  const { startUpdate } = useJobCommands();
   const [isDismissed, setIsDismissed] = useState(false);
   if (isDismissed) {
     return null;

@@ -17,8 +17,8 @@ export function LoadingPane() {
 
   return (
     <>
-      <View style={styles.header}>
-        <AppText variant="titleMedium" aria-live="polite" style={styles.title}>
+      <View aria-live="polite" style={styles.header}>
+        <AppText variant="titleMedium" style={styles.title}>
           {fileCount ? `Searching ${formatCount(fileCount, 'file')}…` : 'Searching…'}
         </AppText>
         <Button label="Stop" variant="text" onPress={stopSearch} />

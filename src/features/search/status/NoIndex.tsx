@@ -1,10 +1,12 @@
 import Database from 'lucide-react-native/icons/database';
 
+import { useJobCommands } from '../../../state/useJobCommands';
 import { EmptyState } from '../../../ui';
-import { useIndexUpdate } from './useIndexUpdate';
+import { useIsJobRunning } from './useIsJobRunning';
 
 export function NoIndex() {
-  const { isUpdating, startUpdate } = useIndexUpdate();
+  const { startUpdate } = useJobCommands();
+  const isUpdating = useIsJobRunning();
 
   if (isUpdating) {
     return (
