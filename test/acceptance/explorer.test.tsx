@@ -2,7 +2,7 @@ import { act, screen, userEvent } from '@testing-library/react-native';
 import { existsSync, rmSync } from 'node:fs';
 
 import type { DirectoryListing } from '../../src/ports/FileSystem';
-import { pressButton } from '../support/appSteps';
+import { openTab, pressButton } from '../support/appSteps';
 import { openExplorer } from '../support/explorerSteps';
 import { launchApp, pressSystemBack, type TestApp } from '../support/launchApp';
 import { SD_CARD } from '../support/readFileTree';
@@ -45,6 +45,18 @@ test('system Back ends a selection before it opens the parent directory', async 
 
   await pressSystemBack();
   expect(await screen.findByText('top.txt')).toBeOnTheScreen();
+});
+
+test('returning to the tab lists a file that another app has added', async () => {
+  const { storage } = await launchApp({ files: { 'a.txt': '' } });
+  await openExplorer();
+  await screen.findByText('a.txt');
+  await openTab('History');
+  storage.writeFile('b.txt', '');
+
+  await openExplorer();
+
+  expect(await screen.findByText('b.txt')).toBeOnTheScreen();
 });
 
 test('removing the SD card that is being browsed returns to internal storage', async () => {

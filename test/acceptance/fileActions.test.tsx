@@ -221,3 +221,40 @@ test('an action is blocked once access has been revoked', async () => {
   await screen.findAllByText('File access is off');
   expect(phone.shareClient.store.getState().requests).toEqual([]);
 });
+
+describe('in the Viewer', () => {
+  const files = { 'Inbox/lease.txt': 'deposit', 'Archive/old.txt': 'old' };
+
+  async function chooseViewerAction(actionLabel: string): Promise<void> {
+    await pressButton('More actions');
+    await userEvent.press(await screen.findByRole('menuitem', { name: actionLabel }));
+  }
+
+  test('Show in folder opens the Explorer at the file', async () => {
+    await launchApp({ files });
+    await searchFor('deposit');
+    await userEvent.press(await findResult('lease.txt'));
+
+    await chooseViewerAction('Show in folder');
+
+    expect(await screen.findByRole('button', { name: 'Actions for lease.txt' })).toBeOnTheScreen();
+  });
+
+  test('a file that has just been moved is shared from its new path', async () => {
+    const { storage, phone } = await launchApp({ files });
+    await openExplorer('Inbox');
+    await userEvent.press(await screen.findByText('lease.txt'));
+    await chooseViewerAction('Move');
+    await openDirectories('Archive');
+    await pressButton('Move here');
+    await screen.findByText('Moved 1 file to Archive');
+
+    await pressButton('Share');
+
+    await waitFor(() =>
+      expect(phone.shareClient.store.getState().requests).toEqual([
+        { action: 'share', paths: [storage.resolvePath('Archive/lease.txt')] },
+      ]),
+    );
+  });
+});

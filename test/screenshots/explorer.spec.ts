@@ -6,7 +6,7 @@ import { FileOperationError } from '../../src/ports/FileSystem';
 import { test } from '../browser/support/appFixture';
 import { getEntryRow, openExplorer, selectFiles } from '../browser/support/explorerSteps';
 import { failCalls, holdCalls } from '../browser/support/interceptCalls';
-import { pressButton } from '../browser/support/pageSteps';
+import { getResult, pressButton, searchFor } from '../browser/support/pageSteps';
 import { captureScreen } from './captureScreen';
 
 function isDownloadListing({ methodName, args }: RoutedCall): boolean {
@@ -20,12 +20,19 @@ test('storage root', async ({ page, launchApp }) => {
   await captureScreen(page, '09a-explorer-root');
 });
 
-test('directory, file menu and selection', async ({ page, launchApp }) => {
+test('Show in folder', async ({ page, launchApp }) => {
+  await launchApp();
+  await searchFor(page, 'deposit');
+  await getResult(page, 'Alder Court lease.pdf').click();
+  await pressButton(page, 'More actions');
+  await page.getByRole('menuitem', { name: 'Show in folder' }).click();
+  await expect(page.getByText('Searchable by name only')).toBeVisible();
+  await captureScreen(page, '09b-explorer-revealed-file');
+});
+
+test('file menu and selection', async ({ page, launchApp }) => {
   await launchApp();
   await openExplorer(page, 'Documents', 'Home');
-  await expect(page.getByText('Searchable by name only')).toBeVisible();
-  await captureScreen(page, 'explorer-directory');
-
   await pressButton(page, 'Actions for Furniture list.xlsx');
   await expect(page.getByRole('menu')).toBeVisible();
   await captureScreen(page, 'explorer-file-menu');

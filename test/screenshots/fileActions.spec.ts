@@ -59,6 +59,7 @@ test('stale result', async ({ page, launchApp }) => {
   rmSync(storage.resolvePath('Documents/Home/Deposit refund letter.docx'));
   await staleRow.click();
   await expect(page.getByText('File no longer exists')).toBeVisible();
+  await expect(staleRow).toBeHidden();
   await captureScreen(page, '11d-stale-result');
 });
 

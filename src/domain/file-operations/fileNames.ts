@@ -8,7 +8,7 @@ const NON_ASCII_CHARACTER = /[^ -~]/;
 const EXTENSION = /(?<=.)(?:\.tar)?\.[^.\s]{1,16}$/i;
 
 /** Android applies the rules of FAT to all shared storage. */
-const VALID_CHARACTERS = /^[^"*/:<>?\\|\p{Cc}]*$/u;
+const INVALID_CHARACTER = /["*/:<>?\\|\p{Cc}]/u;
 
 /** Returns a key that is equal for names or paths that shared storage treats as the same. */
 export function getConflictKey(name: string): string {
@@ -40,7 +40,10 @@ export const directoryNameSchema = v.pipe(
   v.string(),
   v.trim(),
   v.nonEmpty('Enter a name'),
-  v.regex(VALID_CHARACTERS, 'A name can’t include " * / : < > ? \\ or |'),
+  v.check(
+    (name) => !INVALID_CHARACTER.test(name),
+    ({ input }) => `A name can’t include “${input.charAt(input.search(INVALID_CHARACTER))}”`,
+  ),
   v.check((name) => !name.endsWith('.'), 'A name can’t end with a period'),
   v.check(fitsNameLimit, 'That name is too long'),
 );

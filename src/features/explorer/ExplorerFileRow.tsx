@@ -1,8 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
 import Copy from 'lucide-react-native/icons/copy';
-import ExternalLink from 'lucide-react-native/icons/external-link';
 import FolderInput from 'lucide-react-native/icons/folder-input';
 import Share2 from 'lucide-react-native/icons/share-2';
+import SquareArrowOutUpRight from 'lucide-react-native/icons/square-arrow-out-up-right';
 import Trash from 'lucide-react-native/icons/trash';
 import { memo } from 'react';
 
@@ -92,7 +92,11 @@ function FileMenuButton({ file }: { readonly file: FileMetadata }) {
       color="onSurfaceVariant"
       iconSize={iconSizes.medium}
       items={[
-        { icon: ExternalLink, label: 'Open externally', onPress: () => void openExternally(file) },
+        {
+          icon: SquareArrowOutUpRight,
+          label: 'Open externally',
+          onPress: () => void openExternally(file),
+        },
         { icon: Share2, label: 'Share', onPress: () => void shareFiles([file]) },
         { icon: Copy, label: 'Copy', onPress: () => void copyFiles([file]) },
         { icon: FolderInput, label: 'Move', onPress: () => void moveFiles([file]) },

@@ -34,7 +34,7 @@ export function DirectoryPane(props: DirectoryPaneProps) {
         ) : (
           <EmptyState
             icon={FolderLock}
-            title="Your folders are out of reach"
+            title="Folders are locked"
             message="Turn on file access to browse them here."
           />
         )}

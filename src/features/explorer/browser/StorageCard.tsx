@@ -10,6 +10,7 @@ import {
   radii,
   RipplePressable,
   spacing,
+  useIsCompact,
   VOLUME_ICONS,
 } from '../../../ui';
 import { formatSize, formatVolumeName } from '../../../ui/format';
@@ -42,13 +43,14 @@ export function StorageCard({ volume, isSelected, isSelectable, onPress }: Stora
 
 function VolumeSummary({ volume }: { readonly volume: StorageVolume }) {
   const styles = useStyles();
+  const nameVariant = useIsCompact() ? 'labelLarge' : 'titleSmall';
   const { totalBytes, freeBytes } = volume;
   const usedBytes = totalBytes - freeBytes;
   return (
     <>
       <View style={styles.header}>
         <Icon icon={VOLUME_ICONS[volume.kind]} size={iconSizes.medium} color="primary" />
-        <AppText variant="titleSmall" style={styles.name}>
+        <AppText variant={nameVariant} style={styles.name}>
           {formatVolumeName(volume)}
         </AppText>
       </View>
@@ -73,7 +75,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.surfaceBright,
   },
   selectedCard: { borderColor: colors.primary },
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  header: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   name: { flex: 1 },
-  usage: { flexGrow: 1, marginTop: spacing.inline, marginBottom: 10 },
+  usage: { marginTop: spacing.inline, marginBottom: 10 },
 }));

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import {
@@ -42,17 +43,21 @@ export function useDirectoryBrowser({
 }: DirectoryBrowserOptions): DirectoryBrowser {
   const { fileSystem } = useRuntime().services;
   const { isGranted } = useStorageAccess();
+  const isFocused = useIsFocused();
   const volumes = useVolumes();
   const { location, openDirectory, revealEntry } = useBrowserLocation(initialPath);
   const { volume, directoryPath } = resolveDirectory(location.requestedPath, volumes);
 
   const listing = useQuery({
-    queryKey: [STORAGE_QUERY_SCOPE, 'entries', directoryPath],
+    // Each navigation lists again, because an earlier listing could lack the entry to reveal.
+    queryKey: [STORAGE_QUERY_SCOPE, 'entries', directoryPath, location.id],
     queryFn:
       isGranted && directoryPath !== undefined
         ? ({ signal }) => listSortedEntries(fileSystem, directoryPath, signal)
         : skipToken,
-    // A cached listing could lack the entry to reveal.
+    // A hidden screen does not follow a batch file by file. It lists again on regaining focus.
+    enabled: isFocused,
+    staleTime: 0,
     gcTime: 0,
     // Comparing 10,000 entries costs more than rendering the visible rows again.
     structuralSharing: false,

@@ -19,6 +19,7 @@ import {
   radii,
   RipplePressable,
   spacing,
+  useIsCompact,
 } from '../../../ui';
 import { formatFullDate, formatSize, formatTime, joinDetails } from '../../../ui/format';
 import { BATCH_VERBS, type BatchDescription } from '../formatBatchResult';
@@ -31,6 +32,7 @@ export interface ConflictDialogProps {
 
 export function ConflictDialog({ batch, conflict, onRespond }: ConflictDialogProps) {
   const styles = useStyles();
+  const isCompact = useIsCompact();
   const [appliesToRest, setAppliesToRest] = useState(false);
   const { sourceEntry, existingEntry, freeName } = conflict;
   // The time tells the newer of two files that were saved on one day.
@@ -58,7 +60,11 @@ export function ConflictDialog({ batch, conflict, onRespond }: ConflictDialogPro
           {canReplace(conflict) && (
             <Button variant="text" label="Replace" onPress={() => chooseResolution('replace')} />
           )}
-          <Button label="Keep both" onPress={() => chooseResolution('keep-both')} />
+          <Button
+            size={isCompact ? 'small' : 'medium'}
+            label="Keep both"
+            onPress={() => chooseResolution('keep-both')}
+          />
         </>
       }
     >
@@ -114,12 +120,13 @@ interface FileVersionCardProps {
 
 function FileVersionCard({ label, entry, showsTime }: FileVersionCardProps) {
   const styles = useStyles();
+  const dateVariant = useIsCompact() ? 'labelLarge' : 'titleMedium';
   return (
     <View accessible style={styles.card}>
       <AppText variant="labelMedium" color="onSurfaceVariant" style={styles.cardLabel}>
         {label}
       </AppText>
-      <AppText variant="titleMedium">{formatFullDate(entry.modifiedAtMs)}</AppText>
+      <AppText variant={dateVariant}>{formatFullDate(entry.modifiedAtMs)}</AppText>
       <AppText color="onSurfaceVariant">
         {joinDetails(showsTime && formatTime(entry.modifiedAtMs), formatSize(entry.sizeBytes))}
       </AppText>

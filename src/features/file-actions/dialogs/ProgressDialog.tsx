@@ -43,7 +43,7 @@ export function ProgressDialog({ batch, getProgress, onStop }: ProgressDialogPro
     <Dialog
       icon={ICONS[batch.kind]}
       title={title}
-      message="Keep the app open until this finishes."
+      message="Keep the app open until it’s done."
       // A stray press on the scrim must not stop the batch.
       onRequestClose={() => undefined}
       actions={
