@@ -78,6 +78,16 @@ describe('Index Setup', () => {
     await expectResults(['plan.txt']);
   });
 
+  test('a root without files leads back to the choice of roots', async () => {
+    await launchApp({ isFirstLaunch: true });
+    await pressButton('Build index');
+    await screen.findByText('No files found');
+
+    await pressButton('Choose other places');
+
+    expect(await screen.findByRole('button', { name: 'Add a single folder' })).toBeOnTheScreen();
+  });
+
   test('a failed save is reported and keeps the draft', async () => {
     const { overrideServices, failNextCall } = createCallInterceptor();
     await launchApp({ isFirstLaunch: true, overrideServices });
@@ -96,6 +106,8 @@ describe('a running job', () => {
   async function startHeldJob() {
     const { overrideServices, holdCalls } = createCallInterceptor();
     const app = await launchApp({ isFirstLaunch: true, files: FILES, overrideServices });
+    // The most recently modified file starts first.
+    app.storage.writeFile('Work/plan.txt', 'apple', new Date('2020-01-01'));
     const releaseFile = holdCalls(/monday\.txt$/);
     await pressButton('Build index');
     await screen.findByRole('progressbar', { value: { now: 50 } });
@@ -112,6 +124,12 @@ describe('a running job', () => {
     await startHeldJob();
 
     expect(await screen.findByLabelText(/^Elapsed: (?!0:0[01])/)).toBeOnTheScreen();
+  });
+
+  test('the current path is the slow file, although another one started after it', async () => {
+    await startHeldJob();
+
+    expect(screen.getByText('monday.txt')).toBeOnTheScreen();
   });
 
   test('the files read so far can be searched', async () => {

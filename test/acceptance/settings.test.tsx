@@ -100,6 +100,19 @@ describe('exclusions', () => {
     expect(await findResult('monday.html')).toBeOnTheScreen();
   });
 
+  test('a saved exclusion takes effect although the first write to the index fails', async () => {
+    const { overrideServices, failNextCall } = createCallInterceptor();
+    await launchApp({ files: FILES, overrideServices });
+    await openSettings();
+    failNextCall(/rules_fingerprint/, new Error('injected'));
+
+    await excludeDiary();
+
+    await screen.findByText(/Try again\.$/);
+    await searchFromSubpage('apple');
+    await expectResults(['plan.txt']);
+  });
+
   test('a failed save is reported and changes nothing', async () => {
     const { overrideServices, failNextCall } = createCallInterceptor();
     await launchApp({ files: FILES, overrideServices });

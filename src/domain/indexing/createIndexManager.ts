@@ -56,7 +56,10 @@ export async function createIndexManager({
       return { ...settings, ...update(settings) };
     });
     store.setState({ settings: settingsRecord.store.getState() ?? defaultSettings });
-    await indexer.applySettings(store.getState().settings);
+  }
+
+  function applySavedSettings(): Promise<void> {
+    return indexer.applySettings(store.getState().settings);
   }
 
   async function refreshHasIndex(): Promise<void> {
@@ -123,7 +126,7 @@ export async function createIndexManager({
     }
   }
 
-  await indexer.applySettings(store.getState().settings).catch(ignoreDatabaseError);
+  await applySavedSettings().catch(ignoreDatabaseError);
   await refreshHasIndex().catch(ignoreDatabaseError);
 
   const removeListeners = [
@@ -146,12 +149,14 @@ export async function createIndexManager({
     store,
     async completeSetup(settings) {
       await saveSettings(() => settings);
+      await applySavedSettings();
       await saveStatus({ isSetupComplete: true });
       await startJob('update');
     },
     async updateSettings(update) {
       await saveSettings(update);
-      startAutomaticUpdate();
+      // A job applies the settings too, so it retries a failure here.
+      await applySavedSettings().finally(startAutomaticUpdate);
     },
     startJob,
     pauseJob: () => stopJob(() => indexer.pauseJob()),

@@ -51,6 +51,8 @@ export async function drainExtractionQueue(
   const settings = context.getSettings();
   /** The IDs of the files that are claimed and have no committed outcome. */
   const claimedIds = new Map<FileMetadata, number>();
+  /** The files that are being read, in the order in which they started. */
+  const activePaths = new Set<string>();
   const writer = createBatchWriter(context, { isSearchable: true, onCommit: countOutcomes });
 
   function countOutcomes(outcomes: readonly ExtractionOutcome[]): void {
@@ -67,6 +69,7 @@ export async function drainExtractionQueue(
 
   async function processFile(file: ClaimedFile, signal: AbortSignal): Promise<void> {
     await yieldIfDue(signal);
+    activePaths.add(file.path);
     progress.currentPath = file.path;
     let plan = planExtraction(file, settings);
     if (plan.skipReason === null && file.failedAttemptCount >= MAX_ATTEMPT_COUNT) {
@@ -76,6 +79,8 @@ export async function drainExtractionQueue(
     if ((await extractQueuedFile(context, { file, plan, writer, signal })) === 'unreachable') {
       await requireAccess(context.services);
     }
+    activePaths.delete(file.path);
+    progress.currentPath = [...activePaths].at(-1) ?? file.path;
   }
 
   async function* generateFiles({ pool, filesPerClaim }: PoolOptions): AsyncGenerator<ClaimedFile> {

@@ -1,25 +1,18 @@
 import { memo } from 'react';
-import { Text, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { isJobRunning, type IndexJobState } from '../../engine/indexing/IndexJob';
-import {
-  AppText,
-  createThemedStyles,
-  gutters,
-  Highlight,
-  ListGroupSection,
-  spacing,
-} from '../../ui';
+import type { IndexJobState } from '../../engine/indexing/IndexJob';
+import { AppText, gutters, ListGroupSection, ProgressBar, spacing } from '../../ui';
 import { JobStateBadge } from './JobStateBadge';
-import { splitProgressLines, type ProgressLine } from './splitProgressLines';
+import { ProgressSentence, SENTENCE_SIZE_EM } from './ProgressSentence';
 
-const MAX_FONT_SIZE = 22;
-const LINE_HEIGHT_EM = 32 / MAX_FONT_SIZE;
-const LONGEST_LINE_WIDTH_EM = 13.3;
 const HORIZONTAL_PADDING = spacing.xl;
-
-/** Once the job is done, the sentence shows what a search hit looks like. */
-const EXAMPLE_HIT = 'any word';
+const MAX_FONT_SIZE = 22;
+/** Below this size, a bar replaces the sentence. */
+const MIN_FONT_SIZE = 16;
+/** The height of everything else on the screen, and the part of it that is text, at font scale 1. */
+const OTHER_CONTENT_HEIGHT = 610;
+const OTHER_TEXT_HEIGHT = 200;
 
 interface IndexProgressIndicatorProps {
   readonly state: IndexJobState;
@@ -31,8 +24,7 @@ export const IndexProgressIndicator = memo(function IndexProgressIndicator({
   state,
   percent,
 }: IndexProgressIndicatorProps) {
-  const styles = useStyles();
-  const lineStyle = useLineStyle();
+  const fontSize = useSentenceFontSize();
   return (
     <ListGroupSection
       accessible
@@ -41,67 +33,41 @@ export const IndexProgressIndicator = memo(function IndexProgressIndicator({
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={percent}
-      style={styles.section}
+      style={[styles.section, fontSize < MAX_FONT_SIZE && styles.compactSection]}
     >
-      <View aria-hidden style={styles.header}>
-        <AppText variant="displayLarge" maxFontSizeMultiplier={1.3}>{`${percent}%`}</AppText>
-        <JobStateBadge state={state} />
-      </View>
-      <View aria-hidden style={styles.lines}>
-        {splitProgressLines(percent).map((line) => (
-          <AppText
-            key={line.text}
-            variant="documentBody"
-            color={state === 'done' ? 'onSurface' : 'onSurfaceVariant'}
-            allowFontScaling={false}
-            style={lineStyle}
-          >
-            <LineContent line={line} state={state} />
-          </AppText>
-        ))}
+      <View aria-hidden style={styles.content}>
+        <View style={styles.header}>
+          <AppText variant="displayLarge" maxFontSizeMultiplier={1.3}>{`${percent}%`}</AppText>
+          <JobStateBadge state={state} />
+        </View>
+        {fontSize < MIN_FONT_SIZE ? (
+          <ProgressBar label="Indexing progress" percent={state === 'scanning' ? null : percent} />
+        ) : (
+          <ProgressSentence state={state} percent={percent} fontSize={fontSize} />
+        )}
       </View>
     </ListGroupSection>
   );
 });
 
-/** The sentence is a graphic, so it follows the window's width instead of the font scale. */
-function useLineStyle() {
-  const availableWidth = useWindowDimensions().width - 2 * (gutters.card + HORIZONTAL_PADDING);
-  const fontSize = Math.min(MAX_FONT_SIZE, Math.floor(availableWidth / LONGEST_LINE_WIDTH_EM));
-  return { fontSize, lineHeight: Math.round(fontSize * LINE_HEIGHT_EM) };
-}
-
-interface LineContentProps {
-  readonly line: ProgressLine;
-  readonly state: IndexJobState;
-}
-
-function LineContent({ line: { text, completedLength }, state }: LineContentProps) {
-  const styles = useStyles();
-  if (state === 'done') {
-    return (
-      <>
-        {text.replace(EXAMPLE_HIT, '')}
-        {text.endsWith(EXAMPLE_HIT) && <Highlight variant="documentBody">{EXAMPLE_HIT}</Highlight>}
-      </>
-    );
-  }
-  return (
-    <>
-      <Text style={isJobRunning({ state }) ? styles.runningPrefix : styles.stoppedPrefix}>
-        {text.slice(0, completedLength)}
-      </Text>
-      {text.slice(completedLength)}
-    </>
+/** The sentence takes only spare space, so it never pushes the counters or an error out of view. */
+function useSentenceFontSize(): number {
+  const { width, height, fontScale } = useWindowDimensions();
+  const spareWidth = width - 2 * (gutters.card + HORIZONTAL_PADDING);
+  const spareHeight = height - OTHER_CONTENT_HEIGHT - OTHER_TEXT_HEIGHT * (fontScale - 1);
+  return Math.floor(
+    Math.min(
+      MAX_FONT_SIZE,
+      spareWidth / SENTENCE_SIZE_EM.width,
+      spareHeight / SENTENCE_SIZE_EM.height,
+    ),
   );
 }
 
-const useStyles = createThemedStyles(({ colors, isDark }) => ({
-  section: {
-    gap: spacing.md,
-    paddingVertical: spacing.xxl,
-    paddingHorizontal: HORIZONTAL_PADDING,
-  },
+const styles = StyleSheet.create({
+  section: { paddingVertical: spacing.xxl, paddingHorizontal: HORIZONTAL_PADDING },
+  compactSection: { paddingTop: spacing.sm, paddingBottom: spacing.lg },
+  content: { gap: spacing.md },
   header: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -109,10 +75,4 @@ const useStyles = createThemedStyles(({ colors, isDark }) => ({
     justifyContent: 'space-between',
     columnGap: spacing.sm,
   },
-  lines: { gap: spacing.inline },
-  runningPrefix: { color: colors.onHighlight, backgroundColor: colors.highlight },
-  stoppedPrefix: {
-    color: colors.onSurface,
-    backgroundColor: isDark ? colors.outlineVariant : colors.surfaceContainerHighest,
-  },
-}));
+});

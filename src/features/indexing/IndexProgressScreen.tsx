@@ -14,7 +14,8 @@ import { JobCounters } from './JobCounters';
 import { JobFooter } from './JobFooter';
 import { describeJob } from './jobMessages';
 import { JobNotice } from './JobNotice';
-import { JobSummary } from './JobSummary';
+import { CancellationSummary, CompletionSummary } from './jobSummaries';
+import { NoFilesFound } from './NoFilesFound';
 
 const ANNOUNCED_PERCENTS = [75, 50, 25];
 
@@ -23,11 +24,16 @@ export function IndexProgressScreen() {
   const statistics = useIndexStatistics();
   const entranceStyle = useEntranceStyle('fade');
   const percent = getProgressPercent(job);
-  // The statistics refresh less often than the job's counters.
-  const indexedFileCount =
-    statistics && Math.max(statistics.indexedCount, job.errorCode ? 0 : job.indexedCount);
+  const indexedFileCount = statistics?.indexedCount;
   useProgressAnnouncements(isJobRunning(job) ? percent : 0);
 
+  if (job.state === 'done' && job.scannedCount === 0) {
+    return (
+      <Screen>
+        <NoFilesFound />
+      </Screen>
+    );
+  }
   return (
     <Screen>
       <ScrollView>
@@ -39,10 +45,15 @@ export function IndexProgressScreen() {
         </ListGroup>
         <Animated.View key={job.state} style={entranceStyle}>
           <JobNotice errorCode={job.errorCode} indexedFileCount={indexedFileCount} />
-          {job.state === 'done' && statistics && <JobSummary job={job} statistics={statistics} />}
+          {job.state === 'done' && statistics && (
+            <CompletionSummary job={job} statistics={statistics} />
+          )}
+          {job.state === 'cancelled' && statistics && (
+            <CancellationSummary statistics={statistics} />
+          )}
         </Animated.View>
       </ScrollView>
-      <JobFooter state={job.state} indexedFileCount={indexedFileCount} />
+      <JobFooter state={job.state} />
     </Screen>
   );
 }

@@ -8,17 +8,13 @@ import { useStore } from 'zustand';
 import type { IndexJobState } from '../../engine/indexing/IndexJob';
 import { useRootNavigation } from '../../state/routes';
 import { useRuntime } from '../../state/RuntimeContext';
+import { useIndexStatistics } from '../../state/useIndexStatistics';
 import { useJobCommands } from '../../state/useJobCommands';
 import { useStorageAccess } from '../../state/useStorageAccess';
 import { Button, ConfirmDialog, Footer, type ButtonProps } from '../../ui';
 import { formatCancelWarning } from './jobMessages';
 
-interface JobFooterProps {
-  readonly state: IndexJobState;
-  readonly indexedFileCount: number | undefined;
-}
-
-export function JobFooter({ state, indexedFileCount }: JobFooterProps) {
+export function JobFooter({ state }: { readonly state: IndexJobState }) {
   const navigation = useRootNavigation();
   const { pauseJob } = useJobCommands();
   const hasIndex = useStore(useRuntime().indexManager.store, (manager) => manager.hasIndex);
@@ -31,20 +27,20 @@ export function JobFooter({ state, indexedFileCount }: JobFooterProps) {
     case 'extracting':
       return (
         <Footer link={searchLink}>
-          <CancelButton indexedFileCount={indexedFileCount} dismissLabel="Keep going" />
+          <CancelButton dismissLabel="Keep going" />
           <Button size="footer" variant="tonal" icon={Pause} label="Pause" onPress={pauseJob} />
         </Footer>
       );
     case 'paused':
       return (
         <Footer link={searchLink}>
-          <CancelButton indexedFileCount={indexedFileCount} dismissLabel="Stay paused" />
+          <CancelButton dismissLabel="Stay paused" />
           <ContinueButton icon={Play} label="Resume" />
         </Footer>
       );
     case 'failed':
       return (
-        <Footer link={searchLink}>
+        <Footer link={searchLink ?? { label: 'Not now', onPress: openSearch }}>
           <ContinueButton label="Try again" />
         </Footer>
       );
@@ -75,15 +71,14 @@ function ContinueButton({ variant, ...content }: Pick<ButtonProps, 'icon' | 'lab
   return <Button size="footer" variant={variant} {...action} />;
 }
 
-interface CancelButtonProps {
-  readonly indexedFileCount: number | undefined;
-  readonly dismissLabel: string;
-}
-
 /** Unmounts when the job ends, which also closes its confirmation. */
-function CancelButton({ indexedFileCount, dismissLabel }: CancelButtonProps) {
+function CancelButton({ dismissLabel }: { readonly dismissLabel: string }) {
   const { cancelJob } = useJobCommands();
   const [isConfirming, setIsConfirming] = useState(false);
+  const jobIndexedCount = useStore(useRuntime().engine.indexer.jobStore, (job) => job.indexedCount);
+  // The statistics cover earlier jobs too, but refresh less often than the job's counter.
+  const indexedFileCount = Math.max(useIndexStatistics()?.indexedCount ?? 0, jobIndexedCount);
+
   return (
     <>
       <Button

@@ -3,10 +3,7 @@
 import type { IndexJob, IndexJobErrorCode } from '../../engine/indexing/IndexJob';
 import { formatCount, formatNumber } from '../../ui/format';
 
-type JobOutcome = Pick<
-  IndexJob,
-  'state' | 'errorCode' | 'scannedCount' | 'indexedCount' | 'skippedCount'
->;
+type JobOutcome = Pick<IndexJob, 'state' | 'errorCode' | 'indexedCount' | 'skippedCount'>;
 
 interface JobHeading {
   readonly title: string;
@@ -26,19 +23,19 @@ const FAILURE_MESSAGES: Record<IndexJobErrorCode, FailureMessages> = {
     nextStep: 'Free up some space, then try again.',
   },
   'access-revoked': {
-    title: 'Your files are out of reach',
-    cause: 'File access was switched off',
-    nextStep: 'Turn it back on to read the rest.',
+    title: 'File access is off',
+    cause: 'Your files can’t be read',
+    nextStep: 'Turn access back on to finish.',
   },
   'corrupt-index': {
-    title: 'The index had to be reset',
+    title: 'The index was reset',
     cause: 'The saved index was damaged',
     nextStep: 'Your files, settings and history are safe. Restart your phone, then try again.',
   },
   other: {
-    title: 'Something went wrong',
+    title: 'That didn’t work',
     cause: 'An unexpected error occurred',
-    nextStep: 'Try again to carry on from here. If it keeps happening, restart your phone.',
+    nextStep: 'Try again, or restart your phone.',
   },
 };
 
@@ -64,18 +61,12 @@ export function describeJob(job: JobOutcome, indexedFileCount: number | undefine
 }
 
 function describeCompletedJob(job: JobOutcome, indexedFileCount: number | undefined): JobHeading {
-  if (job.scannedCount === 0) {
-    return {
-      title: 'No files found',
-      subtitle: 'The places you chose are empty or not connected.',
-    };
-  }
   if (job.indexedCount > 0) {
     return { title: 'Ready to search', subtitle: 'New files are added when the app opens.' };
   }
   return indexedFileCount === 0
     ? { title: 'Ready to search by name', subtitle: 'No text was read from these files.' }
-    : { title: 'Everything is up to date', subtitle: 'There was no new text to read.' };
+    : { title: 'Already up to date', subtitle: 'There was no new text to read.' };
 }
 
 export function describeFailure(errorCode: IndexJobErrorCode, indexedFileCount = 0) {
@@ -88,7 +79,7 @@ export function describeFailure(errorCode: IndexJobErrorCode, indexedFileCount =
   };
 }
 
-export function formatCancelWarning(indexedFileCount = 0): string {
+export function formatCancelWarning(indexedFileCount: number): string {
   return indexedFileCount === 0
     ? 'No text has been read yet. You can finish later from Settings.'
     : `You can still search the ${formatCount(indexedFileCount, 'file')} read so far, and finish later from Settings.`;

@@ -61,7 +61,8 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.md,
     paddingHorizontal: gutters.document,
   },
-  headline: { marginVertical: spacing.xs },
+  // Keeps the highlight clear of the descenders in the line above.
+  headline: { lineHeight: 48 },
   feature: { flexDirection: 'row', gap: spacing.lg },
   featureTexts: { flex: 1 },
 });

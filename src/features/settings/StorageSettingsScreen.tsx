@@ -66,7 +66,7 @@ export function StorageSettingsScreen() {
     <SettingsPage
       title="Storage and folders"
       description="Files in these places show up in search."
-      footnote="Hidden folders and other apps’ private folders are left out."
+      footnote="Hidden folders and the private folders of other apps are always left out."
     >
       <RootGroup
         scope={settings}

@@ -1,5 +1,5 @@
 import ExternalLink from 'lucide-react-native/icons/external-link';
-import FolderOpen from 'lucide-react-native/icons/folder-open';
+import FolderSearch from 'lucide-react-native/icons/folder-search';
 import HardDrive from 'lucide-react-native/icons/hard-drive';
 import Share2 from 'lucide-react-native/icons/share-2';
 import Trash from 'lucide-react-native/icons/trash';
@@ -77,7 +77,7 @@ function useMenuItems({ file, maxFileSizeMb }: SkippedFileRowProps): MenuItem[] 
   return [
     ...(file.sizeBytes > maxFileSizeMb * BYTES_PER_MB ? [sizeLimitItem] : []),
     { icon: ExternalLink, label: 'Open externally', onPress: () => void openExternally(file) },
-    { icon: FolderOpen, label: 'Show in folder', onPress: () => void showInDirectory(file) },
+    { icon: FolderSearch, label: 'Show in folder', onPress: () => void showInDirectory(file) },
     { icon: Share2, label: 'Share', onPress: () => void shareFiles([file]) },
     { icon: Trash, label: 'Delete', isDestructive: true, onPress: () => void deleteFiles([file]) },
   ];

@@ -61,9 +61,9 @@ export function IndexStatusCard() {
         {hasProgress && <JobProgressLine job={job} />}
         {!hasProgress && hasIndex && statistics && <StatisticsLine statistics={statistics} />}
         {note !== null && (
-          <AppText aria-live="polite" color={status === 'failed' ? 'error' : 'onSurfaceVariant'}>
+          <View aria-live="polite"><AppText color={status === 'failed' ? 'error' : 'onSurfaceVariant'}>
             {note}
-          </AppText>
+          </AppText></View>
         )}
         <IndexStatusActions status={status} />
       </ListGroupSection>

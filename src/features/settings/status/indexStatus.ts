@@ -49,8 +49,8 @@ export function findStatusNote(input: IndexStatusInput): string | null {
   switch (getIndexStatus(input)) {
     case 'failed':
       return input.job.errorCode === 'disk-full'
-        ? 'Your phone ran out of space. Free some up, then try again.'
-        : 'The last update didn’t finish. Try again to add the rest.';
+        ? 'Your phone is full. Free up space to finish.'
+        : 'An error stopped the last update.';
     case 'never-built':
       return 'Build it once to search the words in your files.';
     case 'incomplete':

@@ -1,36 +1,22 @@
 import Database from 'lucide-react-native/icons/database';
+import FileCheck from 'lucide-react-native/icons/file-check';
 import FileX from 'lucide-react-native/icons/file-x';
-import Smartphone from 'lucide-react-native/icons/smartphone';
 
 import type { IndexJob } from '../../engine/indexing/IndexJob';
 import type { IndexStatistics } from '../../engine/storage/IndexReader';
 import { useRootNavigation } from '../../state/routes';
 import { ListGroup, ListItem } from '../../ui';
-import { formatCount, formatSize } from '../../ui/format';
+import { formatCount, formatNumber, formatSize } from '../../ui/format';
 
-interface JobSummaryProps {
+interface CompletionSummaryProps {
   readonly job: IndexJob;
   readonly statistics: IndexStatistics;
 }
 
 /** The state of the whole index after a completed job. */
-export function JobSummary({ job, statistics }: JobSummaryProps) {
+export function CompletionSummary({ job, statistics }: CompletionSummaryProps) {
   const navigation = useRootNavigation();
   const { indexedCount, skippedCount, sizeOnDiskBytes } = statistics;
-
-  if (job.scannedCount === 0) {
-    return (
-      <ListGroup>
-        <ListItem
-          icon={Smartphone}
-          title="Choose where to search"
-          description="Add other storage or folders"
-          hasChevron
-          onPress={() => navigation.navigate('StorageSettings')}
-        />
-      </ListGroup>
-    );
-  }
 
   // An update's counters cover only the files that changed.
   const skippedFiles = `${formatCount(skippedCount, 'file')} skipped`;
@@ -53,6 +39,22 @@ export function JobSummary({ job, statistics }: JobSummaryProps) {
             ? `Holds the text of ${formatCount(indexedCount, 'file')}`
             : 'Stored only on this phone'
         }
+      />
+    </ListGroup>
+  );
+}
+
+export function CancellationSummary({ statistics }: { readonly statistics: IndexStatistics }) {
+  const { indexedCount, pendingCount } = statistics;
+  if (indexedCount === 0) {
+    return null;
+  }
+  return (
+    <ListGroup>
+      <ListItem
+        icon={FileCheck}
+        title={`You can search inside ${formatCount(indexedCount, 'file')}`}
+        description={pendingCount > 0 && `${formatNumber(pendingCount)} still to read`}
       />
     </ListGroup>
   );
