@@ -4,15 +4,11 @@
  */
 
 import { File } from 'expo-file-system';
-import { deleteDatabaseAsync, openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
+import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 
-import {
-  DatabaseError,
-  type Database,
-  type DatabaseProvider,
-  type SqlValue,
-} from '../ports/Database';
-import { getDatabaseErrorCode } from './nativeErrors';
+import type { DatabaseProvider } from '../ports/Database';
+import { createAndroidDatabase } from './createAndroidDatabase';
+import { throwDatabaseError } from './nativeErrors';
 import { toFileUri } from './toFileUri';
 
 export function createAndroidDatabaseProvider(directoryPath: string): DatabaseProvider {
@@ -20,7 +16,7 @@ export function createAndroidDatabaseProvider(directoryPath: string): DatabasePr
     // Without `useNewConnection`, the reader and the writer would share one connection.
     openDatabase: (name) =>
       openDatabaseAsync(`${name}.db`, { useNewConnection: true }, directoryPath)
-        .then(wrapConnection)
+        .then(createAndroidDatabase)
         .catch(throwDatabaseError),
 
     async deleteDatabase(name) {
@@ -30,36 +26,4 @@ export function createAndroidDatabaseProvider(directoryPath: string): DatabasePr
       }
     },
   };
-}
-
-function wrapConnection(connection: SQLiteDatabase): Database {
-  let isOpen = true;
-
-  return {
-    executeScript: (sql) => connection.execAsync(sql).catch(throwDatabaseError),
-
-    async runStatement(sql, parameters = []) {
-      const result = await connection.runAsync(sql, [...parameters]).catch(throwDatabaseError);
-      return { changeCount: result.changes, lastInsertRowId: result.lastInsertRowId };
-    },
-
-    queryRows: <Row>(sql: string, parameters: readonly SqlValue[] = []) =>
-      connection.getAllAsync<Row>(sql, [...parameters]).catch(throwDatabaseError),
-
-    interrupt() {
-      // `interruptSync` throws once the connection has started to close.
-      if (isOpen) {
-        connection.interruptSync();
-      }
-    },
-
-    close() {
-      isOpen = false;
-      return connection.closeAsync().catch(throwDatabaseError);
-    },
-  };
-}
-
-function throwDatabaseError(error: unknown): never {
-  throw new DatabaseError(getDatabaseErrorCode(error), error);
 }

@@ -34,10 +34,9 @@ test.each([
   { message: 'Error code 13: database or disk is full', expectedCode: 'disk-full' },
   { message: 'database or disk is full', expectedCode: 'disk-full' },
   {
-    message: 'Call rejected.\n→ Caused by: Error code 9: interrupted',
-    expectedCode: 'interrupted',
+    message: 'Call rejected.\n→ Caused by: Error code 13: database or disk is full',
+    expectedCode: 'disk-full',
   },
-  { message: 'interrupted', expectedCode: 'interrupted' },
   { message: 'Error code 11: vtable constructor failed: chunk_index', expectedCode: 'corrupt' },
   { message: 'database disk image is malformed', expectedCode: 'corrupt' },
   { message: 'malformed database schema (files)', expectedCode: 'corrupt' },

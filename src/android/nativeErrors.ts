@@ -1,6 +1,6 @@
 /** Reads the ports' error codes from the rejections of native modules. */
 
-import type { DatabaseErrorCode } from '../ports/Database';
+import { DatabaseError, type DatabaseErrorCode } from '../ports/Database';
 import type { DocumentReadErrorCode } from '../ports/DocumentReadError';
 import type { FileErrorCode } from '../ports/FileSystem';
 import type { ShareErrorCode } from '../ports/ShareClient';
@@ -15,7 +15,6 @@ const FILE_ERROR_CODES: readonly FileErrorCode[] = [
 ];
 
 const SQLITE_ERRORS = [
-  { code: 'interrupted', resultCode: 9, messagePattern: /\binterrupted$/m },
   {
     code: 'corrupt',
     resultCode: 11,
@@ -54,6 +53,10 @@ export function getDatabaseErrorCode(error: unknown): DatabaseErrorCode {
     resultCodeMatch ? resultCode === Number(resultCodeMatch[1]) : messagePattern.test(message),
   );
   return sqliteError?.code ?? 'other';
+}
+
+export function throwDatabaseError(error: unknown): never {
+  throw new DatabaseError(getDatabaseErrorCode(error), error);
 }
 
 function getNativeCode(error: unknown): unknown {

@@ -8,14 +8,13 @@ export type ConnectionRole = 'writer' | 'reader';
 
 export interface RunResult {
   readonly changeCount: number;
-  readonly lastInsertRowId: number;
 }
 
 /**
  * One SQLite connection.
  *
  * Parameters are positional (`?`). A safe integer binds as INTEGER and any other number as REAL.
- * Text must hold no NUL and no lone surrogate. Calls that are not awaited run in no defined order.
+ * Text must hold no NUL and no lone surrogate. Calls run one at a time, in the order of calling.
  * Every method rejects with `DatabaseError`, and costs at least one native round trip on the phone.
  */
 export interface Database {
@@ -26,9 +25,6 @@ export interface Database {
 
   /** Returns all rows, keyed by column name. `Row` is not validated. */
   queryRows<Row>(sql: string, parameters?: readonly SqlValue[]): Promise<Row[]>;
-
-  /** Asks running statements to reject with code `interrupted`. They may complete instead. */
-  interrupt(): void;
 
   close(): Promise<void>;
 }
@@ -41,7 +37,7 @@ export interface DatabaseProvider {
   deleteDatabase(name: DatabaseName): Promise<void>;
 }
 
-export type DatabaseErrorCode = 'disk-full' | 'corrupt' | 'interrupted' | 'other';
+export type DatabaseErrorCode = 'disk-full' | 'corrupt' | 'other';
 
 export class DatabaseError extends Error {
   override readonly name = 'DatabaseError';

@@ -43,7 +43,6 @@ function openWorkerDatabase(path: string): Database {
     executeScript: (sql) => database.executeScript(sql),
     runStatement: (sql, parameters) => database.runStatement(sql, parameters),
     queryRows: (sql, parameters) => database.queryRows(sql, parameters),
-    interrupt: () => undefined,
     close: () => database.close().finally(terminateWorker),
   };
 }

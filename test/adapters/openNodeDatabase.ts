@@ -20,13 +20,11 @@ export async function openNodeDatabase(path: string): Promise<Database> {
       }),
     runStatement: (sql, parameters = []) =>
       callSqlite(() => {
-        const { changes, lastInsertRowid } = connection.prepare(sql).run(parameters.map(bindValue));
-        return { changeCount: changes, lastInsertRowId: Number(lastInsertRowid) };
+        const { changes } = connection.prepare(sql).run(parameters.map(bindValue));
+        return { changeCount: changes };
       }),
     queryRows: <Row>(sql: string, parameters: readonly SqlValue[] = []) =>
       callSqlite(() => connection.prepare(sql).all(parameters.map(bindValue)) as Row[]),
-    // better-sqlite3 has no interrupt, which the port allows: the statement completes.
-    interrupt: () => undefined,
     close: () =>
       callSqlite(() => {
         connection.close();

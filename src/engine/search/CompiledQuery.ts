@@ -2,8 +2,8 @@
  * What a syntax supplies: matching files and hits. Result sets, pages, snippets and hit counts are
  * built on it, once for words and patterns.
  *
- * All callers share one reader connection, so an implementation opens no transaction and calls no
- * interrupt. It keeps its statements short and checks `signal` between them.
+ * All callers share one reader connection, so an implementation opens no transaction. It keeps its
+ * statements short and checks `signal` between them.
  */
 
 import type { TextChunk, TextRange } from '../analysis/TextChunk';

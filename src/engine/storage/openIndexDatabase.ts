@@ -104,7 +104,6 @@ function monitorCorruption(database: Database, onCorruption: () => void): Databa
     runStatement: (sql, parameters) => database.runStatement(sql, parameters).catch(rethrowError),
     queryRows: <Row>(...args: Parameters<Database['queryRows']>) =>
       database.queryRows<Row>(...args).catch(rethrowError),
-    interrupt: () => database.interrupt(),
     close: () => database.close(),
   };
 }

@@ -60,7 +60,6 @@ export async function openRecoverableIndex(
       executeScript: async (sql) => (await database).reader.executeScript(sql),
       runStatement: async (...args) => (await database).reader.runStatement(...args),
       queryRows: async (...args) => (await database).reader.queryRows(...args),
-      interrupt: () => void database.then(({ reader }) => reader.interrupt()),
       close: async () => (await database).reader.close(),
     };
   }
