@@ -2,10 +2,11 @@ import type { FileAccessModule } from '../../modules/file-access/FileAccessModul
 import { FileOperationError, type FileOperation, type FileSystem } from '../ports/FileSystem';
 import { decodeEntry, decodeListing } from './decodeListing';
 import { getFileErrorCode } from './nativeErrors';
+import type { FileRange } from './readFileRange';
 
 export function createAndroidFileSystem(
   fileAccess: FileAccessModule,
-  readFileRange: FileSystem['readBytes'],
+  readFileRange: (range: FileRange) => Promise<Uint8Array>,
 ): FileSystem {
   function getEntry(path: string) {
     return translateError('read', path, fileAccess.getEntry(path).then(decodeEntry));
@@ -28,14 +29,10 @@ export function createAndroidFileSystem(
     getEntry,
 
     async readBytes(path, offset, maxLength) {
-      try {
-        return await readFileRange(path, offset, maxLength);
-      } catch (error) {
-        // expo-file-system throws one error for a missing file and for missing access.
-        // `getEntry` rejects with the actual cause, if it is either of them.
-        await getEntry(path);
-        throw new FileOperationError('read', 'other', path, error);
-      }
+      // Unlike expo-file-system, `getEntry` tells a missing file from missing access.
+      const { sizeBytes: fileSizeBytes } = await getEntry(path);
+      const range = { path, fileSizeBytes, offset, maxLength };
+      return translateError('read', path, readFileRange(range));
     },
 
     copyFile: (sourcePath, targetPath) =>
