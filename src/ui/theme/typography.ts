@@ -19,9 +19,6 @@ function createTextStyle(fontFamily: FontFamily, fontSize: number, lineHeight: n
   return { fontFamily, fontSize, lineHeight, includeFontPadding: false } satisfies TextStyle;
 }
 
-/** Ligatures would draw `=>` and `!=` as symbols that are not in the file. */
-const NO_LIGATURES = { fontVariant: ['no-common-ligatures', 'no-contextual'] } satisfies TextStyle;
-
 export const typography = {
   displayLarge: { ...createTextStyle(fontFamilies.serifMedium, 56, 64), letterSpacing: -1 },
   headlineLarge: { ...createTextStyle(fontFamilies.serifMedium, 32, 44), letterSpacing: -0.5 },
@@ -38,10 +35,10 @@ export const typography = {
   labelMedium: createTextStyle(fontFamilies.sansSemiBold, 12, 16),
   labelSmall: createTextStyle(fontFamilies.sansBold, 10, 12),
   queryInput: createTextStyle(fontFamilies.sansMedium, 17, 24),
-  patternInput: { ...createTextStyle(fontFamilies.mono, 16, 24), ...NO_LIGATURES },
+  patternInput: createTextStyle(fontFamilies.mono, 16, 24),
   snippet: createTextStyle(fontFamilies.serif, 15, 22),
   documentBody: createTextStyle(fontFamilies.serif, 17, 28),
-  code: { ...createTextStyle(fontFamilies.mono, 13, 22), ...NO_LIGATURES },
+  code: createTextStyle(fontFamilies.mono, 13, 22),
 };
 
 export type TextVariant = keyof typeof typography;
