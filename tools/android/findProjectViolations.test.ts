@@ -36,7 +36,7 @@ function buildProject(overrides: Partial<NativeProject>): NativeProject {
 }
 
 test('an allowed permission is accepted', () => {
-  const permissionsXml = '<uses-permission android:name="android.permission.VIBRATE"/>';
+  const permissionsXml = '<uses-permission android:name="android.permission.INTERNET"/>';
   const project = buildProject({ appManifestXml: buildManifest({ permissionsXml }) });
 
   expect(findProjectViolations(project)).toEqual([]);

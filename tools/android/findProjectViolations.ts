@@ -7,7 +7,6 @@ const ALLOWED_PERMISSIONS = [
   'android.permission.ACCESS_NETWORK_STATE',
   'android.permission.INTERNET',
   'android.permission.MANAGE_EXTERNAL_STORAGE',
-  'android.permission.VIBRATE',
   'com.android.vending.BILLING',
 ];
 
