@@ -54,7 +54,12 @@ export function SegmentedButton<Value extends string>({
   }
 
   return (
-    <View role="radiogroup" aria-label={label} style={[styles.group, widthStyle]}>
+    <View
+      collapsable={false}
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.group, widthStyle]}
+    >
       {options.map((option, index) => {
         const isSelected = option.value === value;
         const foreground = isSelected ? 'onPrimary' : 'onSurface';

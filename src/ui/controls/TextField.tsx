@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import {
   Pressable,
   StyleSheet,
@@ -14,6 +14,9 @@ import { InlineError } from '../feedback/InlineError';
 import { AppText } from '../text/AppText';
 import { createThemedStyles, radii, spacing, typography, useTheme } from '../theme';
 
+/** Android opens no keyboard for a field that is focused before its dialog's window is. */
+const AUTO_FOCUS_DELAY_MS = 200;
+
 interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   readonly label: string;
   /** A unit, such as "MB". */
@@ -27,6 +30,7 @@ export function TextField({
   suffix,
   errorMessage = null,
   style,
+  autoFocus = false,
   onFocus,
   onBlur,
   ...inputProps
@@ -36,6 +40,14 @@ export function TextField({
   const inputRef = useRef<TextInputInstance>(null);
   const [isFocused, setIsFocused] = useState(false);
   const hasError = errorMessage !== null;
+
+  useEffect(() => {
+    if (!autoFocus) {
+      return undefined;
+    }
+    const timer = setTimeout(() => inputRef.current?.focus(), AUTO_FOCUS_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [autoFocus]);
 
   return (
     <View style={[styles.container, style]}>

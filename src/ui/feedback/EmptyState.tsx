@@ -43,7 +43,7 @@ export function EmptyState({
             <Icon icon={icon} size={26} color={foreground} />
           </View>
         </View>
-        <View aria-live="polite" style={styles.texts}>
+        <View collapsable={false} aria-live="polite" style={styles.texts}>
           <AppText role="heading" variant="headlineSmall" numberOfLines={4} style={styles.text}>
             {title}
           </AppText>

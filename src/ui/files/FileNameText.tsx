@@ -34,7 +34,7 @@ export function FileNameText({ name, highlights = [], variant = 'titleSmall' }: 
   // An ordinary space has no width at either end of a line.
   const text = name.replaceAll(' ', NO_BREAK_SPACE);
   return (
-    <View aria-label={name} style={styles.row}>
+    <View collapsable={false} aria-label={name} style={styles.row}>
       <HighlightedText
         {...lineProps}
         aria-hidden

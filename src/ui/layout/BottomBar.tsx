@@ -36,7 +36,7 @@ export function BottomBar({
     paddingRight: right,
   };
   return (
-    <View {...viewProps} style={[styles.bar, insetStyle]}>
+    <View {...viewProps} collapsable={false} style={[styles.bar, insetStyle]}>
       <Animated.View style={[styles.items, entranceStyle]}>{children}</Animated.View>
     </View>
   );

@@ -11,7 +11,7 @@ interface ScreenHeadingProps {
 /** The top of a screen that has no app bar. Screen readers announce a change of its text. */
 export function ScreenHeading({ title, subtitle }: ScreenHeadingProps) {
   return (
-    <View aria-live="polite" style={styles.heading}>
+    <View collapsable={false} aria-live="polite" style={styles.heading}>
       <AppText role="heading" variant="headlineMedium">
         {title}
       </AppText>

@@ -27,7 +27,7 @@ export function LocationBar({ browser }: { readonly browser: DirectoryBrowser })
     );
   }
   return (
-    <View role="radiogroup" aria-label="Storage" style={styles.cards}>
+    <View collapsable={false} role="radiogroup" aria-label="Storage" style={styles.cards}>
       {volumes.map((listedVolume) => (
         <StorageCard
           key={listedVolume.path}

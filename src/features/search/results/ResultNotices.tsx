@@ -66,7 +66,7 @@ export function NextPageFooter({ results }: { readonly results: LoadedResults })
   const pageNumber = formatNumber(countPages(items.length) + 1);
   if (hasPageError) {
     return (
-      <View aria-live="polite" style={styles.footer}>
+      <View collapsable={false} aria-live="polite" style={styles.footer}>
         <AppText color="onSurfaceVariant">{`Page ${pageNumber} didn’t load.`}</AppText>
         <Button
           label="Try again"

@@ -17,7 +17,7 @@ export function LoadingPane() {
 
   return (
     <>
-      <View aria-live="polite" style={styles.header}>
+      <View collapsable={false} aria-live="polite" style={styles.header}>
         <AppText variant="titleMedium" style={styles.title}>
           {fileCount ? `Searching ${formatCount(fileCount, 'file')}…` : 'Searching…'}
         </AppText>

@@ -61,9 +61,9 @@ export function IndexStatusCard() {
         {hasProgress && <JobProgressLine job={job} />}
         {!hasProgress && hasIndex && statistics && <StatisticsLine statistics={statistics} />}
         {note !== null && (
-          <View aria-live="polite"><AppText color={status === 'failed' ? 'error' : 'onSurfaceVariant'}>
-            {note}
-          </AppText></View>
+          <View collapsable={false} aria-live="polite">
+            <AppText color={status === 'failed' ? 'error' : 'onSurfaceVariant'}>{note}</AppText>
+          </View>
         )}
         <IndexStatusActions status={status} />
       </ListGroupSection>
