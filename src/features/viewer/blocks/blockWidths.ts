@@ -8,6 +8,8 @@ import type { DocumentView } from './contexts';
 
 /** Every glyph of JetBrains Mono advances by 0.6 em. */
 const CODE_COLUMN_WIDTH = typography.code.fontSize * 0.6;
+/** Android rounds a font size up to whole pixels, and scales small text by more than `fontScale`. */
+const MAX_FONT_SIZE_ERROR_FACTOR = 1.06;
 const TAB_SPACES = '    ';
 const MIN_GUTTER_DIGIT_COUNT = 2;
 
@@ -44,7 +46,7 @@ export function getBlockWidth(block: DocumentBlock, view: DocumentView): number 
       return view.viewportWidth;
     case 'code': {
       const textWidth = Math.max(...block.rows.map((row) => getCodeWidth(row.text, view)));
-      return getGutterWidth(view) + Math.ceil(textWidth) + spacing.lg;
+      return getGutterWidth(view) + Math.ceil(textWidth * MAX_FONT_SIZE_ERROR_FACTOR) + spacing.lg;
     }
     case 'grid': {
       const { left = 0, width = 0 } = getColumnBounds(block, view).at(-1) ?? {};
