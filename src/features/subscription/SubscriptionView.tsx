@@ -1,4 +1,4 @@
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import {
   Banner,
@@ -35,8 +35,10 @@ export function SubscriptionView({
   onBack,
   ...planListProps
 }: SubscriptionViewProps) {
-  // On a small screen the headline would push the selected plan out of view.
-  const hasHeadline = !useIsCompact() && !notice;
+  // On a small screen the plans come first, so that the selected one is always in view.
+  const isCompact = useIsCompact();
+  const hasHeadline = !isCompact && !notice;
+  const planTable = <PlanTable selectedLevel={planListProps.selectedLevel} />;
   return (
     <Screen>
       <TopAppBar
@@ -53,9 +55,10 @@ export function SubscriptionView({
             style={styles.headline}
           />
         )}
-        <PlanTable selectedLevel={planListProps.selectedLevel} />
-        <SectionLabel>Choose a plan</SectionLabel>
+        {!isCompact && planTable}
+        <SectionLabel style={isCompact && styles.leadingLabel}>Choose a plan</SectionLabel>
         <PlanList {...planListProps} isLoading={action.kind === 'wait'} />
+        {isCompact && <View style={styles.trailingTable}>{planTable}</View>}
       </ScrollView>
       <PlanFooter action={action} isBusy={isBusy} onPress={onRunAction} />
     </Screen>
@@ -64,6 +67,8 @@ export function SubscriptionView({
 
 const styles = StyleSheet.create({
   banner: { marginBottom: spacing.lg },
+  leadingLabel: { paddingTop: 0 },
+  trailingTable: { marginTop: spacing.lg },
   headline: {
     paddingTop: spacing.sm,
     paddingBottom: spacing.xl,

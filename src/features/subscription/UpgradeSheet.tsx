@@ -70,7 +70,7 @@ export function UpgradeSheet({ navigation, route }: RootScreenProps<'UpgradeShee
     <BottomSheet
       {...sheetLifecycle}
       icon={icon}
-      title={`${name} with ${LEVEL_LABELS[lowestLevel]}`}
+      title={`${name} with\u00a0${LEVEL_LABELS[lowestLevel]}`}
       description={formatBenefit(resultsPhrase)}
       footer={
         <>

@@ -1,4 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
 
 import type { ProductsByLevel } from '../../domain/subscription/Subscription';
 import { useRuntime } from '../../state/RuntimeContext';
@@ -14,8 +15,8 @@ interface StoreProducts {
 
 /** Also verifies the purchases, so that what is offered agrees with what the user owns. */
 export function useStoreProducts(): StoreProducts {
-  const { subscription } = useRuntime();
-  const { data, dataUpdatedAt, errorUpdatedAt, refetch } = useQuery({
+  const { services, subscription } = useRuntime();
+  const { data, errorUpdateCount, isSuccess, refetch } = useQuery({
     queryKey: ['storeProducts'],
     queryFn: async () => {
       await subscription.verifyPurchases();
@@ -24,9 +25,20 @@ export function useStoreProducts(): StoreProducts {
     staleTime: 0,
   });
 
+  // The user can have left to turn on a connection.
+  useEffect(
+    () =>
+      services.appLifecycle.addListener((isForeground) => {
+        if (isForeground) {
+          void refetch({ cancelRefetch: false });
+        }
+      }),
+    [services, refetch],
+  );
+
   return {
     products: data,
-    isUnreachable: errorUpdatedAt > dataUpdatedAt,
+    isUnreachable: !isSuccess && errorUpdateCount > 0,
     refetchProducts: () => refetch({ throwOnError: true }),
   };
 }

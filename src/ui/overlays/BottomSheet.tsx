@@ -137,7 +137,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingStart: gutters.heading,
     paddingEnd: spacing.lg,
   },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: spacing.sm },
   body: { flexShrink: 1, paddingBottom: spacing.xs },
   bodyWithoutDescription: { paddingTop: spacing.sm },
   description: { paddingBottom: spacing.lg, paddingHorizontal: gutters.heading },

@@ -50,7 +50,7 @@ export function PrivacyScreen({ navigation }: RootScreenProps<'Privacy'>) {
             description="Paid and checked through Google Play"
           />
           {/* Crashlytics itself adds the device details and an installation ID to each report. */}
-          <CrashReportsItem description="Crash and phone details, a random ID, app version, indexing state and your plan" />
+          <CrashReportsItem description="Only details of the crash and the phone, a random ID, app version, indexing state and&nbsp;your&nbsp;plan" />
         </ListGroup>
 
         <SectionLabel>Your controls</SectionLabel>
