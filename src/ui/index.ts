@@ -54,5 +54,6 @@ export * from './text/Headline';
 export * from './text/HighlightedText';
 export * from './text/SnippetText';
 export * from './theme';
+export * from './useAnnouncement';
 export type * from './LabeledAction';
 export type { MenuItem } from './overlays/Menu';

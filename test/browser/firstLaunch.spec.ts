@@ -1,9 +1,14 @@
 import { expect } from '@playwright/test';
 
+import { DatabaseError } from '../../src/ports/Database';
+import { CHUNK_INSERT_SQL } from '../support/sqlPatterns';
 import { test } from './support/appFixture';
+import { failCalls } from './support/interceptCalls';
 import { pressButton, searchFor } from './support/pageSteps';
+import { matchCalls } from './support/searchSteps';
 
 const FIRST_LAUNCH = { isFirstLaunch: true, device: { isAccessGranted: false } };
+const SHORT_VIEWPORT = { width: 360, height: 680 };
 
 test('a new user gets from the first launch to highlighted results', async ({
   page,
@@ -24,11 +29,24 @@ test('on a short screen the illustration shrinks until all of the text fits', as
   page,
   launchApp,
 }) => {
-  await page.setViewportSize({ width: 360, height: 680 });
+  await page.setViewportSize(SHORT_VIEWPORT);
 
   await launchApp({ ...FIRST_LAUNCH, files: {} });
 
   await expect(page.getByText('Your files and searches are never uploaded.')).toBeInViewport({
     ratio: 1,
   });
+});
+
+test('on a short screen a failed job shows its next step without scrolling', async ({
+  page,
+  launchApp,
+}) => {
+  await page.setViewportSize(SHORT_VIEWPORT);
+  await launchApp({ isFirstLaunch: true, files: { 'notes.txt': 'text' } });
+  await failCalls(page, matchCalls(CHUNK_INSERT_SQL), new DatabaseError('disk-full', 'injected'));
+
+  await pressButton(page, 'Build index');
+
+  await expect(page.getByText(/^Free up some space/)).toBeInViewport({ ratio: 1 });
 });

@@ -37,8 +37,6 @@ export interface IndexManager {
 
   /** After a pause or a cancellation only the user restarts indexing, also in a later launch. */
   pauseJob(): Promise<void>;
-  /** Also continues a job that was paused in an earlier launch. */
-  resumeJob(): Promise<void>;
   cancelJob(): Promise<void>;
 
   dismissResetNotice(): void;

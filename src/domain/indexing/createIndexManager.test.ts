@@ -131,7 +131,7 @@ test.each(['pauseJob', 'cancelJob'] as const)(
     const { manager, engine, getJobState, waitForJob } = await launchManager(firstLaunch.storage);
     await manager.updateSettings(() => ({ maxFileSizeMb: 20 }));
     expect(getJobState()).toBe('idle');
-    await manager.resumeJob();
+    await manager.startJob('update');
     await waitForJob('done');
 
     expect(await searchNames(engine, 'apple')).toEqual(['a.txt', 'b.txt']);

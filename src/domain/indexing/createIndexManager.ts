@@ -160,7 +160,6 @@ export async function createIndexManager({
     },
     startJob,
     pauseJob: () => stopJob(() => indexer.pauseJob()),
-    resumeJob: () => startJob('update'),
     cancelJob: () => stopJob(() => indexer.cancelJob()),
     dismissResetNotice: () => void saveStatus({ wasIndexReset: false }),
     dispose: () => removeListeners.forEach((removeListener) => removeListener()),

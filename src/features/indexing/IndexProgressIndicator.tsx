@@ -11,7 +11,7 @@ const MAX_FONT_SIZE = 22;
 /** Below this size, a bar replaces the sentence. */
 const MIN_FONT_SIZE = 16;
 /** The height of everything else on the screen, and the part of it that is text, at font scale 1. */
-const OTHER_CONTENT_HEIGHT = 610;
+const OTHER_CONTENT_HEIGHT = 595;
 const OTHER_TEXT_HEIGHT = 200;
 
 interface IndexProgressIndicatorProps {

@@ -1,12 +1,18 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo, ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useStore } from 'zustand';
 
 import { isJobRunning } from '../../engine/indexing/IndexJob';
 import { useRuntime } from '../../state/RuntimeContext';
 import { useIndexStatistics } from '../../state/useIndexStatistics';
-import { ListGroup, Screen, ScreenHeading, spacing, useEntranceStyle } from '../../ui';
+import {
+  ListGroup,
+  Screen,
+  ScreenHeading,
+  spacing,
+  useAnnouncement,
+  useEntranceStyle,
+} from '../../ui';
 import { getProgressPercent } from '../../ui/format';
 import { CurrentPathItem } from './CurrentPathItem';
 import { IndexProgressIndicator } from './IndexProgressIndicator';
@@ -28,11 +34,7 @@ export function IndexProgressScreen() {
   useProgressAnnouncements(isJobRunning(job) ? percent : 0);
 
   if (job.state === 'done' && job.scannedCount === 0) {
-    return (
-      <Screen>
-        <NoFilesFound />
-      </Screen>
-    );
+    return <NoFilesFound />;
   }
   return (
     <Screen>
@@ -61,11 +63,9 @@ export function IndexProgressScreen() {
 /** The heading announces each change of state, and this hook the progress in between. */
 function useProgressAnnouncements(percent: number): void {
   const announcedPercent = ANNOUNCED_PERCENTS.find((threshold) => percent >= threshold);
-  useEffect(() => {
-    if (announcedPercent !== undefined) {
-      AccessibilityInfo.announceForAccessibility(`${announcedPercent}% indexed`);
-    }
-  }, [announcedPercent]);
+  useAnnouncement(
+    announcedPercent === undefined ? null : `Indexing has passed ${announcedPercent}%`,
+  );
 }
 
 const styles = StyleSheet.create({

@@ -1,16 +1,20 @@
 import FolderSearch from 'lucide-react-native/icons/folder-search';
 
 import { useRootNavigation } from '../../state/routes';
-import { Button, EmptyState, Footer } from '../../ui';
+import { Button, EmptyState, Footer, Screen, useAnnouncement } from '../../ui';
+
+const TITLE = 'No files found';
 
 export function NoFilesFound() {
   const navigation = useRootNavigation();
   const openSearch = () => navigation.popTo('Tabs', { screen: 'Search' });
+  useAnnouncement(TITLE);
+
   return (
-    <>
+    <Screen>
       <EmptyState
         icon={FolderSearch}
-        title="No files found"
+        title={TITLE}
         message="The places you chose are empty or not connected. New files are added each time the app opens."
       />
       <Footer link={{ label: 'Go to Search', onPress: openSearch }}>
@@ -20,6 +24,6 @@ export function NoFilesFound() {
           onPress={() => navigation.navigate('StorageSettings')}
         />
       </Footer>
-    </>
+    </Screen>
   );
 }

@@ -1,8 +1,15 @@
 import Lock from 'lucide-react-native/icons/lock';
-import { useEffect } from 'react';
-import { AccessibilityInfo, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
-import { AppText, createThemedStyles, EmptyState, ListGroup, ListItem, radii } from '../../ui';
+import {
+  AppText,
+  createThemedStyles,
+  EmptyState,
+  ListGroup,
+  ListItem,
+  radii,
+  useAnnouncement,
+} from '../../ui';
 
 const TITLE = 'File access is still off';
 const STEPS = [
@@ -13,8 +20,7 @@ const STEPS = [
 const STEP_BADGE_SIZE = 28;
 
 export function AccessDeniedNotice() {
-  // A live region announces changes only, and this one mounts with its text.
-  useEffect(() => AccessibilityInfo.announceForAccessibility(TITLE), []);
+  useAnnouncement(TITLE);
 
   return (
     <EmptyState

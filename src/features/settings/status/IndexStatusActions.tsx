@@ -2,25 +2,19 @@ import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useRootNavigation } from '../../../state/routes';
 import { useJobCommands } from '../../../state/useJobCommands';
-import { Button, ConfirmDialog, spacing, type ButtonProps } from '../../../ui';
+import { Button, ConfirmDialog, spacing, useIsCompact, type ButtonProps } from '../../../ui';
 import type { IndexStatus } from './indexStatus';
-
-/** With less width for each button, at font scale 1, the buttons stack. */
-const MIN_BUTTON_WIDTH = 140;
 
 export function IndexStatusActions({ status }: { readonly status: IndexStatus }) {
   const navigation = useRootNavigation();
   const { startRebuild } = useJobCommands();
   const [isConfirmingRebuild, setIsConfirmingRebuild] = useState(false);
   const [primaryAction, secondaryAction] = useActions(status, () => setIsConfirmingRebuild(true));
-  const buttonStyle = {
-    flexGrow: 1,
-    flexBasis: MIN_BUTTON_WIDTH * useWindowDimensions().fontScale,
-  };
+  const buttonStyle = useIsCompact() ? styles.compactButton : styles.button;
 
   function confirmRebuild(): void {
     setIsConfirmingRebuild(false);
@@ -82,4 +76,7 @@ function useActions(
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, marginTop: spacing.md },
+  button: { flex: 1 },
+  // Sized by their labels, so the buttons stack before a label wraps.
+  compactButton: { flexGrow: 1 },
 });
