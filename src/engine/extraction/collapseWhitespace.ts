@@ -6,8 +6,9 @@ const LINE_BREAK_IN_UNSPACED_TEXT = new RegExp(
   'g',
 );
 
-/** A single space is not matched, because replacing each one would dominate the cost. */
-const COLLAPSIBLE_WHITESPACE = /[ \t\r\n\f]{2,}|[\t\r\n\f]/g;
+// On Hermes, these two passes take less than half the time of one pattern with alternatives.
+const CONTROL_WHITESPACE = /[\t\r\n\f][ \t\r\n\f]*/g;
+const REPEATED_SPACE = / [ ]+/g;
 
 /**
  * Replaces each run of whitespace with one space. A source line break inside Chinese or Japanese
@@ -15,5 +16,5 @@ const COLLAPSIBLE_WHITESPACE = /[ \t\r\n\f]{2,}|[\t\r\n\f]/g;
  */
 export function collapseWhitespace(text: string): string {
   const joinedText = text.includes('\n') ? text.replace(LINE_BREAK_IN_UNSPACED_TEXT, '$1') : text;
-  return joinedText.replace(COLLAPSIBLE_WHITESPACE, ' ');
+  return joinedText.replace(CONTROL_WHITESPACE, ' ').replace(REPEATED_SPACE, ' ');
 }

@@ -61,5 +61,5 @@ function normalizeSection({ text, pageNumber, pageLabel }: TextSection): TextSec
 }
 
 function normalizeCharacters(text: string): string {
-  return text.replaceAll('\r\n', '\n').replaceAll('\r', '\n').replaceAll('\0', ' ').toWellFormed();
+  return text.replace(/\r\n?/g, '\n').replaceAll('\0', ' ').toWellFormed();
 }

@@ -25,11 +25,16 @@ export async function* readSlices(readBlock: ReadBlock): AsyncIterable<ByteSlice
     remainder = concatenateBytes(remainder, block);
 
     while (remainder.length > (isAtEnd ? 0 : 2 * SLICE_LENGTH)) {
-      const bytes = remainder.subarray(0, findSliceEnd(remainder));
+      const bytes = createView(remainder, 0, findSliceEnd(remainder));
       yield { bytes, bytesWithLookahead: remainder, isLast: bytes.length === remainder.length };
-      remainder = remainder.subarray(bytes.length);
+      remainder = createView(remainder, bytes.length, remainder.length);
     }
   }
+}
+
+/** On Hermes, `subarray` allocates and clears a buffer of the view's length, and then drops it. */
+function createView(bytes: Uint8Array, start: number, end: number): Uint8Array {
+  return new Uint8Array(bytes.buffer, bytes.byteOffset + start, end - start);
 }
 
 function findSliceEnd(bytes: Uint8Array): number {
@@ -37,7 +42,7 @@ function findSliceEnd(bytes: Uint8Array): number {
   while (end > SLICE_LENGTH - MAX_CONTINUATION_BYTE_COUNT && isContinuationByte(bytes[end] ?? 0)) {
     end -= 1;
   }
-  return end;
+  return Math.min(end, bytes.length);
 }
 
 function isContinuationByte(byte: number): boolean {

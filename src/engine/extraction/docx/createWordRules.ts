@@ -1,6 +1,11 @@
 import type { TextBuffer } from '../createTextBuffer';
 import { createDrawingRules } from '../ooxml/createDrawingRules';
-import { shareRule, SKIPPED_ELEMENT, type ElementRules } from '../xml/ElementRule';
+import {
+  FORMATTING_ELEMENT,
+  shareRule,
+  SKIPPED_ELEMENT,
+  type ElementRules,
+} from '../xml/ElementRule';
 import { decodeCodePoint, decodeSymbol } from './symbols';
 
 const SKIPPED_ELEMENTS = [
@@ -9,12 +14,10 @@ const SKIPPED_ELEMENTS = [
   'w:moveFrom',
   // Ruby readings.
   'w:rt',
-  // Formatting. A `w:tab` in here is a tab stop, not a character.
-  'w:pPr',
-  'w:rPr',
-  'w:tblPr',
-  'w:tcPr',
 ];
+
+/** A `w:tab` in here is a tab stop, not a character. */
+const FORMATTING_ELEMENTS = ['w:pPr', 'w:rPr', 'w:tblPr', 'w:tcPr'];
 
 /** Reads WordprocessingML: the body, a header, a footer, notes or comments. */
 export function createWordRules(buffer: TextBuffer): ElementRules {
@@ -23,6 +26,7 @@ export function createWordRules(buffer: TextBuffer): ElementRules {
     ...createRunTextRules(buffer),
     ...createDropDownRules(buffer),
     ...shareRule(SKIPPED_ELEMENTS, SKIPPED_ELEMENT),
+    ...shareRule(FORMATTING_ELEMENTS, FORMATTING_ELEMENT),
     ...shareRule(['w:tab', 'w:ptab'], { onOpen: () => buffer.appendText('\t') }),
     ...shareRule(['w:br', 'w:cr'], { onOpen: buffer.endParagraph }),
     'w:noBreakHyphen': { onOpen: () => buffer.appendText('-') },

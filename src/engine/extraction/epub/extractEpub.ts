@@ -3,6 +3,7 @@ import { getPartKey } from '../archive/partNames';
 import { ExtractionError } from '../ExtractionError';
 import { convertHtmlToText, HTML_ENCODING_DECLARATION } from '../html/convertHtmlToText';
 import { toSections } from '../toSections';
+import { convertXhtmlToText } from './convertXhtmlToText';
 import { parseLooseXml } from './parseLooseXml';
 import { readChapterTitles } from './readChapterTitles';
 import { readPackageDocument } from './readPackageDocument';
@@ -16,10 +17,17 @@ export const extractEpub = createArchiveExtractor(async function* extractChapter
   for (const [index, partName] of chapterPartNames.entries()) {
     // A part without its own entry continues the chapter before it.
     title = titles?.get(getPartKey(partName)) ?? title;
-    const htmlSlices = archive.readPart(partName, HTML_ENCODING_DECLARATION);
-    yield* toSections(convertHtmlToText(htmlSlices, { includesTitle: false }), index + 1, title);
+    yield* toSections(readChapter(archive, partName), index + 1, title);
   }
 });
+
+/** A chapter should be XHTML, but book readers also display one that is only HTML. */
+async function* readChapter(archive: Archive, partName: string): AsyncIterable<string> {
+  const readMarkup = () => archive.readPart(partName, HTML_ENCODING_DECLARATION);
+  const options = { includesTitle: false };
+  const text = await convertXhtmlToText(readMarkup(), options);
+  yield* text === null ? convertHtmlToText(readMarkup(), options) : [text];
+}
 
 /** `encryption.xml` also lists obfuscated fonts, which leave the text readable. */
 async function throwIfEncrypted(

@@ -26,13 +26,17 @@ export function createCellFormatter(workbook: Workbook): (cell: StoredCell) => s
   }
 
   function formatNumberCell(value: string, styleIndex: number): string {
+    const formatCode = getFormatCode(styleIndex);
+    if (formatCode === GENERAL_FORMAT) {
+      return formatNumber(value, formatCode);
+    }
     const cacheKey = `${styleIndex} ${value}`;
     let text = formattedNumbers.get(cacheKey);
     if (text === undefined) {
       if (formattedNumbers.size === MAX_CACHE_SIZE) {
         formattedNumbers.clear();
       }
-      text = formatNumber(value, getFormatCode(styleIndex), workbook.isEpoch1904);
+      text = formatNumber(value, formatCode, workbook.isEpoch1904);
       formattedNumbers.set(cacheKey, text);
     }
     return text;

@@ -7,6 +7,7 @@ import { toSections } from '../toSections';
 import { streamPart } from '../xml/parsePart';
 import { createCellRules } from './createCellRules';
 import { createHeaderFooterRules } from './createHeaderFooterRules';
+import { filterSheetXml } from './filterSheetXml';
 import { readComments } from './readComments';
 import { readWorkbook, type SheetReference, type Workbook } from './readWorkbook';
 
@@ -28,7 +29,7 @@ async function* readSheet(
     ...createCellRules(grid, workbook),
     ...createHeaderFooterRules(headersAndFooters),
   };
-  yield* streamPart(archive, partName, rules, grid.takeText);
+  yield* streamPart(archive, partName, rules, grid.takeText, filterSheetXml);
   yield formatGridNotes(name);
 
   const relationships = await readRelationships(archive, partName);

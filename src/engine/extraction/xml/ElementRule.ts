@@ -16,6 +16,9 @@ export type ElementRules = Readonly<Record<string, ElementRule>>;
 
 export const SKIPPED_ELEMENT: ElementRule = { isSkipped: () => true };
 
+/** A skipped element that is frequent enough to be worth removing before the XML is parsed. */
+export const FORMATTING_ELEMENT: ElementRule = { ...SKIPPED_ELEMENT };
+
 /** Returns rules that apply `rule` to each of `elementNames`. */
 export function shareRule(elementNames: readonly string[], rule: ElementRule): ElementRules {
   return Object.fromEntries(elementNames.map((name) => [name, rule]));

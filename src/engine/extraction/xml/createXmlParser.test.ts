@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { createXmlParser } from './createXmlParser';
-import { SKIPPED_ELEMENT } from './ElementRule';
+import { FORMATTING_ELEMENT } from './ElementRule';
 
 const WORD_URI = 'http://schemas.openxmlformats.org/wordprocessingml/2006/main';
 
@@ -10,7 +10,7 @@ function wrapInRoot(xml: string): string {
 }
 
 /** Returns the text of the `w:t` elements outside `w:del`. */
-function parseText(slices: readonly string[], deletionRule = SKIPPED_ELEMENT): string {
+function parseText(slices: readonly string[], deletionRule = FORMATTING_ELEMENT): string {
   const texts: string[] = [];
   const parser = createXmlParser({
     'w:t': { onText: (text) => texts.push(text) },
@@ -42,6 +42,12 @@ test('CDATA is literal text', () => {
   expect(parseText([wrapInRoot(`<w:t><![CDATA[${literalText}]]></w:t>`)])).toBe(literalText);
 });
 
+test('CDATA is literal text in a slice that holds neither of its ends', () => {
+  const xml = wrapInRoot('<w:t><![CDATA[<a>|<w:del>kept</w:del><b>|]]></w:t>');
+
+  expect(parseText(xml.split('|'))).toBe('<a><w:del>kept</w:del><b>');
+});
+
 test('an entity that a DOCTYPE declares is not expanded', () => {
   const xml = `<!DOCTYPE d [<!ENTITY a "expanded">]>${wrapInRoot('<w:t>&a;</w:t>')}`;
 
@@ -60,7 +66,7 @@ test('the text does not depend on where the XML is cut', () => {
   }
 });
 
-test('cutting skipped elements out before parsing gives the same text as skipping them', () => {
+test('cutting formatting elements out before parsing gives the same text as skipping them', () => {
   const { content } = fc.letrec<{ content: string; element: string }>((tie) => ({
     content: fc
       .array(fc.oneof({ maxDepth: 4 }, fc.constantFrom('a', 'w:del', '<w:del/>'), tie('element')), {

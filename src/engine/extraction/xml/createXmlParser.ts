@@ -7,52 +7,21 @@ import { decodeXML } from 'entities/decode';
 import { Parser } from 'saxen';
 
 import { ExtractionError } from '../ExtractionError';
-import { checkCharacterCount } from '../limits';
-import { createElementFilter } from './createElementFilter';
-import { SKIPPED_ELEMENT, type ElementRule, type ElementRules } from './ElementRule';
+import { createFormattingFilter } from './createFormattingFilter';
+import { createXmlWriter, type XmlWriter } from './createXmlWriter';
+import type { ElementRule, ElementRules } from './ElementRule';
 import { PREFIXES_BY_URI } from './namespaces';
 
 const MAX_ELEMENT_DEPTH = 1000;
 
-export interface XmlParser {
-  /** `xml` can end anywhere. */
-  readonly write: (xml: string) => void;
-  /** Throws if the document is incomplete. A document without any markup is accepted as empty. */
-  readonly end: () => void;
-}
-
-export function createXmlParser(rules: ElementRules): XmlParser {
+/** The writer throws if the XML is malformed. */
+export function createXmlParser(
+  rules: ElementRules,
+  filterXml = createFormattingFilter(rules),
+): XmlWriter {
   const parser = new Parser().ns(PREFIXES_BY_URI);
   const getElementCount = attachRules(parser, rules);
-  const removeSkippedElements = createElementFilter(
-    Object.keys(rules).filter((name) => rules[name] === SKIPPED_ELEMENT),
-  );
-  let pendingXml = '';
-  /** An upper bound of what saxen holds back and scans again, such as an unfinished comment. */
-  let unparsedLength = 0;
-
-  return {
-    write(xml) {
-      // saxen misreads a tag that is cut inside an attribute value, so cut only before a `<`.
-      const cutIndex = xml.lastIndexOf('<');
-      // Waiting until the new input outweighs the unparsed input keeps the total cost linear.
-      if (cutIndex === -1 || pendingXml.length + cutIndex < unparsedLength) {
-        pendingXml += xml;
-        checkCharacterCount(unparsedLength + pendingXml.length);
-        return;
-      }
-      const input = pendingXml + xml.slice(0, cutIndex);
-      const previousElementCount = getElementCount();
-      parser.write(unparsedLength === 0 ? removeSkippedElements(input) : input);
-      pendingXml = xml.slice(cutIndex);
-      unparsedLength = getElementCount() > previousElementCount ? 0 : unparsedLength + input.length;
-    },
-    end() {
-      if (pendingXml.trim() !== '') {
-        parser.write(pendingXml).end();
-      }
-    },
-  };
+  return createXmlWriter(parser, getElementCount, filterXml);
 }
 
 /** Returns a function that counts the elements opened so far. */

@@ -2,6 +2,7 @@ import type { Archive } from '../archive/Archive';
 import { createTextBuffer, takeLines, type TextBuffer } from '../createTextBuffer';
 import { ExtractionError } from '../ExtractionError';
 import { createXmlParser } from './createXmlParser';
+import type { XmlFilter } from './createXmlWriter';
 import type { ElementRules } from './ElementRule';
 
 /** Applies `rules` to a whole XML part. */
@@ -26,8 +27,9 @@ export async function* streamPart<Output>(
   partName: string,
   rules: ElementRules,
   takeOutput: () => Output,
+  filterXml?: XmlFilter,
 ): AsyncIterable<Output> {
-  const parser = createXmlParser(rules);
+  const parser = createXmlParser(rules, filterXml);
   for await (const xml of archive.readPart(partName)) {
     parser.write(xml);
     yield takeOutput();

@@ -8,7 +8,8 @@ declare module 'saxen' {
       listener: (name: string, getAttributes: () => Partial<Record<string, string>>) => void,
     ): this;
     on(event: 'closeTag' | 'text' | 'cdata', listener: (value: string) => void): this;
-    /** Throws on malformed XML, as does `end`. */
+    on(event: 'error' | 'warn', listener: (error: Error) => void): this;
+    /** Without an `error` listener it throws on malformed XML, as does `end`. */
     write(xml: string): this;
     end(): void;
   }

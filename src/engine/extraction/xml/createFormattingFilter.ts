@@ -1,21 +1,21 @@
+import type { XmlFilter } from './createXmlWriter';
+import { FORMATTING_ELEMENT, type ElementRules } from './ElementRule';
+
 /**
- * Returns a function that cuts `elementNames` out of a slice of XML, before saxen spends time on
- * each of their characters. Most of a docx is formatting, so this more than doubles its speed.
+ * Returns a filter that removes the formatting elements of `rules`, if there are any. Most of a
+ * docx is formatting, so this more than doubles its speed.
  *
- * It is only an optimization, and leaves every doubtful case to the element rules: an element with
- * attributes or another prefix, one that contains its own kind, or one that the slice cuts short.
+ * It leaves every doubtful case to the rules: an element with attributes or another prefix, one
+ * that contains its own kind, or one that the slice cuts short.
  */
-export function createElementFilter(elementNames: readonly string[]): (xml: string) => string {
+export function createFormattingFilter(rules: ElementRules): XmlFilter | undefined {
+  const elementNames = Object.keys(rules).filter((name) => rules[name] === FORMATTING_ELEMENT);
   if (elementNames.length === 0) {
-    return (xml) => xml;
+    return undefined;
   }
   const startTagPattern = new RegExp(`<(?:${elementNames.join('|')})>`, 'g');
 
   return (xml) => {
-    // Inside CDATA or a comment, a tag is only text.
-    if (xml.includes('<!') || xml.includes(']]>') || xml.includes('-->')) {
-      return xml;
-    }
     let keptXml = '';
     let position = 0;
     for (let match = startTagPattern.exec(xml); match; match = startTagPattern.exec(xml)) {
