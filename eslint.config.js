@@ -105,7 +105,11 @@ module.exports = defineConfig([
           zones: [
             ...layerZones,
             ...featureZones,
-            { target: './src/android', from: './src', except: ['./android', './ports'] },
+            {
+              target: './src/android',
+              from: './src',
+              except: ['./android', './database', './ports'],
+            },
             { target: ['./src', './index.ts'], from: ['./dev', './test', './tools'] },
           ],
         },

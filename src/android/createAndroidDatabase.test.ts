@@ -16,7 +16,9 @@ function createRecordedDatabase() {
   const connection: Partial<SQLiteDatabase> = {
     getAllAsync: recordCall,
     execAsync: () => Promise.reject(new Error('database or disk is full')),
-    closeAsync: async () => void (await recordCall('close')),
+    async closeAsync() {
+      await recordCall('close');
+    },
   };
   return { database: createAndroidDatabase(connection as SQLiteDatabase), events };
 }
