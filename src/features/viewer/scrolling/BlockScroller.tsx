@@ -58,7 +58,7 @@ export function BlockScroller({ blockWindow, content }: BlockScrollerProps) {
   }
 
   return (
-    <View style={[styles.fill, !isPositioned && styles.hidden]}>
+    <View collapsable={false} style={[styles.fill, !isPositioned && styles.hidden]}>
       <HorizontalScroller ref={horizontalRef} contentWidth={contentWidth}>
         {headerBlock && <ColumnHeader block={headerBlock} />}
         <ScrollView
