@@ -108,7 +108,7 @@ describe('exclusions', () => {
 
     await excludeDiary();
 
-    await screen.findByText(/Try again\.$/);
+    await screen.findByText(/^Saved, but search won’t change/);
     await searchFromSubpage('apple');
     await expectResults(['plan.txt']);
   });

@@ -40,6 +40,6 @@ const styles = StyleSheet.create({
   },
   // A minimum, so that a six-digit count widens its column instead of wrapping.
   quarter: { flexGrow: 1, minWidth: '20%' },
-  half: { flexGrow: 1, minWidth: '45%' },
+  half: { flexGrow: 1, flexBasis: '45%' },
   value: { fontVariant: ['tabular-nums'] },
 });

@@ -1,12 +1,11 @@
 import { useState } from 'react';
-import { useStore } from 'zustand';
 
 import { DEFAULT_MAX_FILE_SIZE_MB } from '../../../engine/indexing/IndexSettings';
 import type { RootScreenProps } from '../../../state/routes';
-import { useRuntime } from '../../../state/RuntimeContext';
 import { useRunAction } from '../../../state/useRunAction';
 import { useSheetRoute } from '../../../state/useSheetRoute';
 import { BottomSheet, ListGroup, ListItem } from '../../../ui';
+import { useIndexSettings } from '../useIndexSettings';
 import { CustomSizeDialog } from './CustomSizeDialog';
 
 const PRESETS = [
@@ -18,16 +17,16 @@ const PRESETS = [
 ];
 
 export function MaxFileSizeSheet({ navigation }: RootScreenProps<'MaxFileSizeSheet'>) {
-  const { indexManager } = useRuntime();
+  const { settings, applyUpdate } = useIndexSettings();
   const sheetProps = useSheetRoute();
   const runAction = useRunAction();
-  const savedSizeMb = useStore(indexManager.store, (state) => state.settings.maxFileSizeMb);
+  const savedSizeMb = settings.maxFileSizeMb;
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   const isCustomSize = PRESETS.every(({ sizeMb }) => sizeMb !== savedSizeMb);
 
   async function saveSize(maxFileSizeMb: number): Promise<void> {
     if (maxFileSizeMb !== savedSizeMb) {
-      await indexManager.updateSettings(() => ({ maxFileSizeMb }));
+      await applyUpdate(() => ({ maxFileSizeMb }));
     }
     setIsDialogOpen(false);
     // The user can have closed the sheet during the save.
