@@ -2,6 +2,7 @@ import { screen, userEvent } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
 import { DatabaseError } from '../../src/ports/Database';
+import { buildEpub } from '../documents/buildEpub';
 import { buildPdf } from '../documents/buildPdf';
 import { findResult, openTab, pressButton, searchFor } from '../support/appSteps';
 import { buildHistoryEntry } from '../support/buildHistoryEntry';
@@ -220,6 +221,16 @@ describe('result rows', () => {
     await pressButton(/green apple$/);
 
     expect(await screen.findByText('2 of 2')).toBeOnTheScreen();
+  });
+
+  test('a snippet of a book is labelled with its chapter title', async () => {
+    const book = buildEpub([{ title: 'The Orchard', paragraphs: ['An apple fell.'] }]);
+    await launchApp({ files: { 'book.epub': book } });
+    await pressRadio('Brief');
+
+    await searchFor('apple');
+
+    expect(await screen.findByText('The Orchard')).toBeOnTheScreen();
   });
 
   test('the chevron collapses a row to its first snippet', async () => {

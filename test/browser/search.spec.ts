@@ -66,6 +66,18 @@ test('a visit to another tab keeps the scroll position', async ({ page, launchAp
   await expect(getResult(page, 'note-048.txt')).toBeInViewport();
 });
 
+test('a new mode starts at the top', async ({ page, launchApp }) => {
+  await launchApp({
+    files: buildNumberedFiles(130, `apple ${'and so on '.repeat(20)}`.repeat(20)),
+  });
+  await scrollToEndOfFirstPage(page);
+
+  await page.getByRole('radio', { name: 'Brief' }).click();
+
+  await expect(page.getByText(/more matches$/)).toHaveCount(0);
+  await expect(getResult(page, 'note-001.txt')).toBeInViewport();
+});
+
 test('a new sort starts at the top', async ({ page, launchApp }) => {
   await launchApp({ files: FILES, level: 'standard' });
   await scrollToEndOfFirstPage(page);

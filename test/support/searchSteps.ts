@@ -12,16 +12,12 @@ export async function pressCheckbox(name: string | RegExp): Promise<void> {
   await userEvent.press(await screen.findByRole('checkbox', { name }));
 }
 
-/** The field is hidden from queries while a sheet is open. */
-export async function waitUntilSheetCloses(): Promise<void> {
-  await screen.findByRole('searchbox');
-}
-
 export async function chooseSyntax(syntaxLabel: string): Promise<void> {
   await pressButton(/^How to search/);
   await pressRadio(new RegExp(`^${syntaxLabel}`));
   await pressButton('Done');
-  await waitUntilSheetCloses();
+  // The field is hidden from queries until the sheet has closed.
+  await screen.findByRole('searchbox');
 }
 
 /** Waits until exactly these files are listed, in any order. */

@@ -70,6 +70,12 @@ export interface IndexReader {
   /** Lists the files skipped for `failure`, or for any failure if it is `null`, newest first. */
   listSkippedFiles(failure: ExtractionFailure | null, window: RowWindow): Promise<IndexedFile[]>;
 
+  /** Returns the sheet name or chapter title of each of `pageNumbers` that has one. */
+  findPageLabels(
+    contentId: number,
+    pageNumbers: readonly number[],
+  ): Promise<ReadonlyMap<number, string>>;
+
   /** Returns the chunks from `firstSequence` on, and none once the content has been replaced. */
   readChunks(contentId: number, firstSequence: number, maxCount: number): Promise<TextChunk[]>;
 

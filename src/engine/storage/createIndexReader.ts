@@ -69,6 +69,15 @@ export function createIndexReader(database: Pick<Database, 'queryRows'>): IndexR
         [failure === null ? FAILURES_JSON : JSON.stringify([failure]), limit, offset],
       ),
 
+    async findPageLabels(contentId, pageNumbers) {
+      const rows = await database.queryRows<{ pageNumber: number; label: string }>(
+        `SELECT page_number AS pageNumber, label FROM pages
+         WHERE content_id = ? AND page_number IN ${JSON_LIST} AND label IS NOT NULL`,
+        [contentId, JSON.stringify(pageNumbers)],
+      );
+      return new Map(rows.map((row) => [row.pageNumber, row.label]));
+    },
+
     readChunks: (contentId, firstSequence, maxCount) =>
       database.queryRows(
         `SELECT id & ${SEQUENCE_MASK} AS sequence, start_offset AS startOffset,

@@ -29,7 +29,11 @@ export function SearchPane(props: SearchPaneProps) {
 
   return (
     <ContentPane>
-      <View aria-hidden={isCovered} style={[styles.content, isCovered && styles.coveredContent]}>
+      <View
+        collapsable={false}
+        aria-hidden={isCovered}
+        style={[styles.content, isCovered && styles.coveredContent]}
+      >
         <ReadyContent {...props} />
       </View>
       {isCovered && (

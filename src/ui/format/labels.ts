@@ -59,6 +59,17 @@ export function formatPageLabel(
   return pageCount === undefined ? label : `${label} of ${formatNumber(pageCount)}`;
 }
 
+/** "Sheet 3 · March". A chapter's title stands alone, because its position is not its number. */
+export function formatPageTitle(
+  pageKind: PageKind,
+  pageNumber: number,
+  label: string | null,
+): string {
+  return pageKind === 'chapter' && label !== null
+    ? label
+    : joinDetails(formatPageLabel(pageKind, pageNumber), label);
+}
+
 /** The extension in capitals, or "FILE" if there is none that fits a badge. */
 export function formatBadgeLabel(fileName: string): string {
   const extension = getExtension(fileName);

@@ -9,9 +9,8 @@ import { useSearchSession, useSearchState } from '../SearchSessionContext';
 import { countPages, type LoadedResults } from '../session/loadResults';
 import { NextPageFooter, PartialResultsBanner } from './ResultNotices';
 import { ResultRow } from './ResultRow';
-import { useRowAnimation } from './useRowAnimation';
 
-const VIEWABILITY_CONFIG = { minimumViewTime: 0 };
+const VIEWABILITY_CONFIG = { minimumViewTime: 0, itemVisiblePercentThreshold: 1 };
 
 /** In list heights before the end, so that the next page is usually there before it is reached. */
 const NEXT_PAGE_THRESHOLD = 1.5;
@@ -36,21 +35,18 @@ export function ResultList({
   const { loadNextPage } = useSearchSession();
   const mode = useSearchState((state) => state.mode);
   const listRef = useRef<FlashListRef<ResultItem>>(null);
-  const animateNextLayout = useRowAnimation(listRef);
   const [collapsedFileIds, setCollapsedFileIds] = useState<readonly number[]>([]);
 
-  // The list keeps its first visible key in view. A new order has new keys, and starts at the top.
-  const viewKey = JSON.stringify(view);
+  // The list holds its first visible key in place. A new view or mode moves every row, so it gets
+  // new keys and starts at the top.
+  const layoutKey = JSON.stringify([view, mode]);
   useLayoutEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [viewKey]);
+  }, [layoutKey]);
 
   const toggleRow = useCallback(
-    (fileId: number) => {
-      animateNextLayout();
-      setCollapsedFileIds((fileIds) => xor(fileIds, [fileId]));
-    },
-    [animateNextLayout],
+    (fileId: number) => setCollapsedFileIds((fileIds) => xor(fileIds, [fileId])),
+    [],
   );
 
   function reportPage({ viewableItems }: { viewableItems: ViewToken<ResultItem>[] }): void {
@@ -65,7 +61,7 @@ export function ResultList({
       ref={listRef}
       testID="result-list"
       data={items}
-      keyExtractor={(item) => `${item.fileId}:${viewKey}`}
+      keyExtractor={(item) => `${item.fileId}:${layoutKey}`}
       renderItem={({ item }) => (
         <ResultRow
           item={item}

@@ -1,9 +1,8 @@
 import { sumBy } from 'es-toolkit/math';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { View } from 'react-native';
+import Animated from 'react-native-reanimated';
 
-import { findFormat } from '../../../engine/extraction/formatRegistry';
-import type { ResultItem, ResultSet, Snippet } from '../../../engine/search/SearchEngine';
+import type { ResultItem, ResultSet } from '../../../engine/search/SearchEngine';
 import {
   AppText,
   createThemedStyles,
@@ -14,10 +13,11 @@ import {
   radii,
   RipplePressable,
   spacing,
+  useEntranceStyle,
 } from '../../../ui';
-import { formatCount, formatPageLabel } from '../../../ui/format';
+import { formatCount } from '../../../ui/format';
 import { ResultSnippet } from './ResultSnippet';
-import { useSnippets } from './rowQueries';
+import { usePageTitles, useSnippets } from './rowQueries';
 
 interface SnippetListProps {
   readonly item: ResultItem;
@@ -35,31 +35,30 @@ export function SnippetList({
   onLongPress,
 }: SnippetListProps) {
   const styles = useStyles();
-  const { snippets, isLoading } = useSnippets(resultSet, item);
+  const entranceStyle = useEntranceStyle('fade');
+  const snippets = useSnippets(resultSet, item);
+  const pageTitles = usePageTitles(resultSet, item, snippets);
   const shownHitCount = sumBy(snippets, (snippet) => snippet.highlights.length);
-  const remainingHitCount = isLoading || hitCount === null ? 0 : hitCount - shownHitCount;
+  const remainingHitCount = hitCount === null ? 0 : hitCount - shownHitCount;
 
   return (
-    <View style={styles.list}>
-      {snippets.map((snippet, index) => {
-        const pageLabel = findPageLabel(item.name, snippet);
-        return (
-          <RipplePressable
-            // Index keys let a recycled row reuse its views.
-            key={index}
-            onPress={() => onPressHit(snippet.firstHitIndex)}
-            onLongPress={onLongPress}
-            style={[styles.item, snippet.lineNumber !== null && styles.lineItem]}
-          >
-            {pageLabel !== null && (
-              <AppText variant="labelMedium" color="onSurfaceVariant">
-                {pageLabel}
-              </AppText>
-            )}
-            <ResultSnippet snippet={snippet} />
-          </RipplePressable>
-        );
-      })}
+    <Animated.View style={[styles.list, entranceStyle]}>
+      {snippets.map((snippet, index) => (
+        <RipplePressable
+          // Index keys let a recycled row reuse its views.
+          key={index}
+          onPress={() => onPressHit(snippet.firstHitIndex)}
+          onLongPress={onLongPress}
+          style={[styles.item, snippet.lineNumber !== null && styles.lineItem]}
+        >
+          {pageTitles[index] !== null && (
+            <AppText variant="labelMedium" color="onSurfaceVariant" numberOfLines={1}>
+              {pageTitles[index]}
+            </AppText>
+          )}
+          <ResultSnippet snippet={snippet} />
+        </RipplePressable>
+      ))}
       {remainingHitCount > 0 && (
         <RipplePressable
           onPress={() => onPressHit(shownHitCount)}
@@ -72,15 +71,8 @@ export function SnippetList({
           <Icon icon={ChevronRight} size={iconSizes.medium} color="primary" />
         </RipplePressable>
       )}
-    </View>
+    </Animated.View>
   );
-}
-
-function findPageLabel(fileName: string, { documentPageNumber }: Snippet): string | null {
-  const pageKind = findFormat(fileName)?.pageKind;
-  return pageKind && documentPageNumber !== null
-    ? formatPageLabel(pageKind, documentPageNumber)
-    : null;
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
