@@ -9,6 +9,7 @@ import type { SearchQuery } from '../../engine/query/SearchQuery';
 import type { DocumentOutline } from '../../engine/storage/IndexReader';
 import { useRuntime } from '../../state/RuntimeContext';
 import { DocumentContext, HitsContext } from './blocks/contexts';
+import { DOCUMENT_DIRECTION_STYLE } from './blocks/textDirection';
 import { HIT_INDICATOR_WIDTH, HitPositionIndicator } from './hits/HitPositionIndicator';
 import { createBlockReader } from './layout/createBlockReader';
 import { LocationTitle } from './pages/LocationTitle';
@@ -54,7 +55,7 @@ export function FullText({
       <ViewerToolbar queryLabel={query && (hasHits ? query.text : 'No matches in text')}>
         <LocationTitle blockWindow={blockWindow} onSelectOffset={showOffset} />
       </ViewerToolbar>
-      <View style={styles.body}>
+      <View style={[styles.body, DOCUMENT_DIRECTION_STYLE]}>
         <HitsContext value={highlightedHits}>
           <BlockScroller key={content.generation} blockWindow={blockWindow} content={content} />
         </HitsContext>

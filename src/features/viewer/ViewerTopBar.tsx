@@ -4,6 +4,7 @@ import FolderSearch from 'lucide-react-native/icons/folder-search';
 import Share2 from 'lucide-react-native/icons/share-2';
 import SquareArrowOutUpRight from 'lucide-react-native/icons/square-arrow-out-up-right';
 import Trash from 'lucide-react-native/icons/trash';
+import { useWindowDimensions } from 'react-native';
 
 import type { FileMetadata } from '../../engine/FileMetadata';
 import { getFileName, getParentPath } from '../../engine/paths';
@@ -12,6 +13,9 @@ import { useRootNavigation } from '../../state/routes';
 import { useVolumes } from '../../state/useVolumes';
 import { FileNameText, IconButton, MenuButton, PathText, TopAppBar } from '../../ui';
 import { formatDirectoryPath, formatSize } from '../../ui/format';
+
+/** In a narrower window Share is in the menu, which leaves room for the file's name. */
+const MIN_WIDTH_FOR_SHARE_BUTTON = 380;
 
 interface ViewerTopBarProps {
   readonly path: string;
@@ -34,6 +38,12 @@ export function ViewerTopBar({ path, file }: ViewerTopBarProps) {
 
 function FileActionButtons({ file }: { readonly file: FileMetadata }) {
   const actions = useFileActions();
+  const hasShareButton = useWindowDimensions().width >= MIN_WIDTH_FOR_SHARE_BUTTON;
+  const shareAction = {
+    icon: Share2,
+    label: 'Share',
+    onPress: () => void actions.shareFiles([file]),
+  };
   return (
     <>
       <IconButton
@@ -41,10 +51,11 @@ function FileActionButtons({ file }: { readonly file: FileMetadata }) {
         label="Open externally"
         onPress={() => void actions.openExternally(file)}
       />
-      <IconButton icon={Share2} label="Share" onPress={() => void actions.shareFiles([file])} />
+      {hasShareButton && <IconButton {...shareAction} />}
       <MenuButton
         label="More actions"
         items={[
+          ...(hasShareButton ? [] : [shareAction]),
           { icon: Copy, label: 'Copy', onPress: () => void actions.copyFiles([file]) },
           { icon: FolderInput, label: 'Move', onPress: () => void actions.moveFiles([file]) },
           {

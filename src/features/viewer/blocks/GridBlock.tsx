@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { AppText, createThemedStyles, fontFamilies, getTextAlignment } from '../../../ui';
+import { AppText, createThemedStyles, fontFamilies } from '../../../ui';
 import {
   containsOffset,
   type BlockOfKind,
@@ -19,6 +19,7 @@ import { useDocument, useHorizontalScroll } from './contexts';
 import { PinnedView } from './PinnedView';
 import { SpanContent } from './SpanContent';
 import { SpanMarker, TargetMarker, type TargetProps } from './TargetMarker';
+import { getParagraphAlignment } from './textDirection';
 
 export function GridBlock({
   block,
@@ -74,7 +75,7 @@ function GridRowView({ row, columns, columnBounds, target }: GridRowViewProps) {
           {row.isContinuation ? '' : row.lineNumber}
         </AppText>
       </PinnedView>
-      {mountedCells.map(({ cell, left, width }, index) => {
+      {mountedCells.map(({ cell, left, width, canWrap }, index) => {
         const previous = mountedCells[index - 1] ?? { left: 0, width: 0 };
         const marginStart = left - previous.left - previous.width;
         const isNumeric = isHeader
@@ -87,12 +88,12 @@ function GridRowView({ row, columns, columnBounds, target }: GridRowViewProps) {
               style={[
                 styles.cellText,
                 isHeader && styles.headerText,
-                { textAlign: isNumeric ? 'right' : getTextAlignment(cell.text) },
+                { textAlign: isNumeric ? 'right' : getParagraphAlignment(cell.text) },
               ]}
             >
               <SpanContent span={cell} variant="bodyMedium" />
             </AppText>
-            <SpanMarker span={cell} target={target} />
+            <SpanMarker span={cell} target={target} isSingleLine={!canWrap} />
           </View>
         );
       })}

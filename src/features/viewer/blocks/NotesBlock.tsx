@@ -1,13 +1,6 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import {
-  AppText,
-  createThemedStyles,
-  getTextAlignment,
-  gutters,
-  radii,
-  spacing,
-} from '../../../ui';
+import { AppText, gutters, spacing } from '../../../ui';
 import { listOverlappingHits } from '../hits/hitRanges';
 import type { BlockOfKind, TextSpan } from '../layout/DocumentBlock';
 import { removeHiddenCharacters } from '../layout/textSpans';
@@ -16,13 +9,13 @@ import { useDocument, useHits } from './contexts';
 import { PinnedView } from './PinnedView';
 import { SpanContent } from './SpanContent';
 import { SpanMarker, type TargetProps } from './TargetMarker';
+import { getParagraphAlignment } from './textDirection';
 
 /** The text of a sheet that is in no cell: its name, and then its comments, charts and the like. */
 export function NotesBlock({
   block,
   target,
 }: TargetProps & { readonly block: BlockOfKind<'notes'> }) {
-  const styles = useStyles();
   const { outline, viewportWidth } = useDocument();
   const { hits } = useHits();
   const sheetName = findPage(outline, block.pageNumber)?.label;
@@ -44,11 +37,11 @@ export function NotesBlock({
 
   function renderRow(row: TextSpan) {
     return (
-      <View key={row.start} style={styles.note}>
+      <View key={row.start}>
         <AppText
           selectable
           variant="snippet"
-          style={[styles.noteText, { textAlign: getTextAlignment(row.text) }]}
+          style={[styles.noteText, { textAlign: getParagraphAlignment(row.text) }]}
         >
           <SpanContent span={row} variant="snippet" />
         </AppText>
@@ -67,9 +60,8 @@ export function NotesBlock({
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
-  block: { gap: spacing.xxs, paddingTop: spacing.xxs, paddingHorizontal: gutters.card },
-  heading: { paddingTop: spacing.lg, paddingBottom: spacing.inline, paddingHorizontal: spacing.md },
-  note: { borderRadius: radii.segment, backgroundColor: colors.surfaceContainerLow },
-  noteText: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
-}));
+const styles = StyleSheet.create({
+  block: { paddingTop: spacing.xxs, paddingHorizontal: gutters.document },
+  heading: { paddingTop: spacing.xl, paddingBottom: spacing.xs },
+  noteText: { paddingVertical: spacing.xxs },
+});

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 import { AppText, createThemedStyles, gutters, spacing } from '../../../ui';
 import type { DocumentBlock } from '../layout/DocumentBlock';
-import { formatPageTitle } from '../pages/pageLabels';
+import { findPage, findPageTitle, findTitleRow, formatPagePosition } from '../pages/pageLabels';
 import { ColumnHeader } from './ColumnHeader';
 import { useDocument } from './contexts';
 import { PinnedView } from './PinnedView';
@@ -11,6 +11,12 @@ import { PinnedView } from './PinnedView';
 export function PageDivider({ block }: { readonly block: DocumentBlock }) {
   const styles = useStyles();
   const { outline, pageKind, viewportWidth } = useDocument();
+  const page = findPage(outline, block.pageNumber);
+  const title =
+    pageKind && page && findTitleRow(outline, block)
+      ? formatPagePosition(outline, pageKind, page)
+      : findPageTitle(outline, pageKind, block.pageNumber);
+
   return (
     <>
       <PinnedView
@@ -28,7 +34,7 @@ export function PageDivider({ block }: { readonly block: DocumentBlock }) {
           numberOfLines={1}
           style={styles.title}
         >
-          {formatPageTitle(outline, pageKind, block.pageNumber)}
+          {title}
         </AppText>
         <View style={styles.rule} />
       </PinnedView>

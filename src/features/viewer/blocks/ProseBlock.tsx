@@ -1,11 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 
-import { AppText, fontFamilies, getTextAlignment, gutters, spacing, typography } from '../../../ui';
+import { AppText, fontFamilies, gutters, spacing, typography } from '../../../ui';
 import type { BlockOfKind } from '../layout/DocumentBlock';
-import { findPage } from '../pages/pageLabels';
+import { findTitleRow } from '../pages/pageLabels';
 import { useDocument } from './contexts';
 import { SpanContent } from './SpanContent';
 import { SpanMarker, type TargetProps } from './TargetMarker';
+import { getParagraphAlignment } from './textDirection';
 
 /** Keeps lines readable on a tablet or in landscape. */
 const MAX_PROSE_WIDTH = 680;
@@ -15,9 +16,7 @@ export function ProseBlock({
   target,
 }: TargetProps & { readonly block: BlockOfKind<'prose'> }) {
   const { outline, pageKind } = useDocument();
-  const [firstRow] = block.rows;
-  const pageLabel = block.isPageStart ? findPage(outline, block.pageNumber)?.label : null;
-  const titleRow = firstRow?.text === pageLabel ? firstRow : null;
+  const titleRow = findTitleRow(outline, block);
 
   return (
     <View style={[styles.block, block.isPageStart && styles.firstBlock]}>
@@ -33,7 +32,10 @@ export function ProseBlock({
           <AppText
             selectable
             variant="documentBody"
-            style={[{ textAlign: getTextAlignment(row.text) }, row === titleRow && styles.title]}
+            style={[
+              { textAlign: getParagraphAlignment(row.text) },
+              row === titleRow && styles.title,
+            ]}
           >
             <SpanContent span={row} variant="documentBody" />
           </AppText>

@@ -39,12 +39,17 @@ export function TargetMarker({ target, position }: TargetMarkerProps) {
   );
 }
 
+interface SpanMarkerProps extends TargetProps {
+  readonly span: TextSpan;
+  readonly isSingleLine?: boolean;
+}
+
 /** Marks the target if it is in `span`, whose wrapped text fills the parent view. */
-export function SpanMarker({ span, target }: TargetProps & { readonly span: TextSpan }) {
+export function SpanMarker({ span, target, isSingleLine = false }: SpanMarkerProps) {
   if (!target || !containsOffset(span, target.offset)) {
     return null;
   }
-  const precedingText = span.text.slice(0, target.offset - span.start);
+  const precedingText = isSingleLine ? '' : span.text.slice(0, target.offset - span.start);
   const percent = (100 * countColumns(precedingText)) / Math.max(1, countColumns(span.text));
   return <TargetMarker target={target} position={{ top: `${percent}%`, width: '100%' }} />;
 }

@@ -3,7 +3,7 @@ import type { CodeRow } from './DocumentBlock';
 import { createSpan, splitLines, splitLongSpan } from './textSpans';
 
 /** A longer line continues in further rows, which bounds the width of a view. */
-export const MAX_CODE_ROW_LENGTH = 240;
+const MAX_CODE_ROW_LENGTH = 240;
 
 export function buildCodeRows(chunk: TextChunk, startsMidLine: boolean): CodeRow[] {
   return splitLines(createSpan(chunk.startOffset, chunk.text)).flatMap((line, lineIndex) =>

@@ -1,6 +1,7 @@
 import { memoize } from 'es-toolkit/function';
 
 import type { TextChunk } from '../../../engine/analysis/TextChunk';
+import type { TextLayout } from '../../../engine/extraction/Format';
 import { findFormat } from '../../../engine/extraction/formatRegistry';
 import { getExtension } from '../../../engine/paths';
 import type { DocumentOutline } from '../../../engine/storage/IndexReader';
@@ -30,7 +31,8 @@ export async function chooseChunkLayout(
   outline: DocumentOutline,
   source: ChunkSource,
 ): Promise<ChunkLayout> {
-  switch (findFormat(fileName)?.layout ?? 'prose') {
+  const layout: TextLayout = findFormat(fileName)?.layout ?? 'prose';
+  switch (layout) {
     case 'prose':
       return createProseLayout(MIN_WRAP_COLUMN_COUNTS.get(getExtension(fileName)) ?? null);
     case 'code':

@@ -140,6 +140,6 @@ export function positionCells(
       }
       width += emptyColumn.width;
     }
-    return { cell, left: ownColumn?.left ?? 0, width, canWrap: contentWidth >= width };
+    return { cell, left: ownColumn?.left ?? 0, width, canWrap: contentWidth > width };
   });
 }

@@ -3,6 +3,8 @@
  * line would wrap again and leave a short remainder, so the lines of a paragraph are joined.
  */
 
+import { median } from 'es-toolkit/math';
+
 import { HIDDEN_CHARACTER, type TextSpan } from './DocumentBlock';
 import { countColumns } from './textSpans';
 
@@ -51,10 +53,8 @@ function findFullColumnCount(texts: readonly string[]): number {
   const columnCounts = texts
     .filter((text, index) => text && UNCAPITALIZED_START_PATTERN.test(texts[index + 1] ?? ''))
     .map(countColumns)
-    .filter((count) => count <= MAX_WRAP_COLUMN_COUNT)
-    .sort((first, second) => second - first);
-  const wrapColumnCount = columnCounts[Math.floor(columnCounts.length / 3)] ?? 0;
-  const fullColumnCount = wrapColumnCount * FULL_LINE_FRACTION;
+    .filter((count) => count <= MAX_WRAP_COLUMN_COUNT);
+  const fullColumnCount = median(columnCounts) * FULL_LINE_FRACTION;
   const fullLineCount = columnCounts.filter((count) => count >= fullColumnCount).length;
   return fullLineCount >= MIN_FULL_LINE_COUNT ? fullColumnCount : Infinity;
 }

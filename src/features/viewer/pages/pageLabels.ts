@@ -1,6 +1,7 @@
 import type { PageKind } from '../../../engine/extraction/Format';
 import type { DocumentOutline, DocumentPage } from '../../../engine/storage/IndexReader';
-import { formatNumber, formatPageLabel, joinDetails } from '../../../ui/format';
+import { formatNumber, formatPageLabel, formatPageTitle, joinDetails } from '../../../ui/format';
+import type { DocumentBlock, ProseRow } from '../layout/DocumentBlock';
 import type { DocumentLocation } from '../scrolling/windowGeometry';
 
 export function findPage(
@@ -10,24 +11,31 @@ export function findPage(
   return pages.find((page) => page.pageNumber === pageNumber);
 }
 
-/** Front matter counts too, so "Chapter 8" would contradict the title "Chapter 2". */
-function hasChapterTitle(pageKind: PageKind, page: DocumentPage): boolean {
-  return pageKind === 'chapter' && page.label !== null;
-}
-
 /** "Sheet 3 · March", or `null` for a format without pages. */
-export function formatPageTitle(
+export function findPageTitle(
   outline: DocumentOutline,
   pageKind: PageKind | null,
   pageNumber: number | null,
 ): string | null {
   const page = findPage(outline, pageNumber);
-  if (!pageKind || !page) {
-    return null;
-  }
-  return hasChapterTitle(pageKind, page)
-    ? page.label
-    : joinDetails(formatPageLabel(pageKind, page.pageNumber), page.label);
+  return pageKind && page ? formatPageTitle(pageKind, page.pageNumber, page.label) : null;
+}
+
+/** Returns the first row of a page if it is the page's title. */
+export function findTitleRow(outline: DocumentOutline, block: DocumentBlock): ProseRow | null {
+  const firstRow = block.kind === 'prose' && block.isPageStart ? block.rows[0] : undefined;
+  return firstRow && firstRow.text === findPage(outline, block.pageNumber)?.label ? firstRow : null;
+}
+
+/** "Slide 3 of 9". Front matter counts too, so a titled chapter is "8 of 144" and not "Chapter 8". */
+export function formatPagePosition(
+  { pages }: DocumentOutline,
+  pageKind: PageKind,
+  { pageNumber, label }: DocumentPage,
+): string {
+  return pageKind === 'chapter' && label !== null
+    ? `${formatNumber(pageNumber)} of ${formatNumber(pages.length)}`
+    : formatPageLabel(pageKind, pageNumber, pages.length);
 }
 
 /** "Sheet 3 of 4 · March", "Line 16 of 30", or for prose without pages "Full text · 42%". */
@@ -38,11 +46,7 @@ export function formatLocation(
 ): string {
   const page = findPage(outline, pageNumber);
   if (pageKind && page) {
-    const pageCount = outline.pages.length;
-    const position = hasChapterTitle(pageKind, page)
-      ? `${formatNumber(page.pageNumber)} of ${formatNumber(pageCount)}`
-      : formatPageLabel(pageKind, page.pageNumber, pageCount);
-    return joinDetails(position, page.label);
+    return joinDetails(formatPagePosition(outline, pageKind, page), page.label);
   }
   if (lineNumber !== null) {
     const unit = blockKind === 'grid' ? 'Row' : 'Line';

@@ -10,7 +10,9 @@ import type { BlockWindow, WindowContent } from './createBlockWindow';
 
 /** Leaves the target's line in the upper third even if its marker is a line off. */
 const TARGET_VIEWPORT_FRACTION = 0.24;
-const MAX_TARGET_VIEWPORT_FRACTION = 0.31;
+const MAX_TARGET_VIEWPORT_FRACTION = 0.32;
+/** The part of the spare width that goes before the marker, where a row has its labels. */
+const LEADING_WIDTH_FRACTION = 0.75;
 /** Android's smooth scroll takes 250 ms, and reports no end. */
 const SCROLL_TIMEOUT_MS = 400;
 
@@ -75,13 +77,17 @@ function getScrollY(markerTop: number, pageTop: number | null, viewportHeight: n
     : Math.max(0, markerTop - viewportHeight * TARGET_VIEWPORT_FRACTION);
 }
 
-/** Shows the start of the row if the marker fits too, and else centers the marker beside the gutter. */
+/** Shows the start of the row if the marker fits too, and else the text around the marker. */
 function getScrollX({ left, width }: HorizontalBounds, view: DocumentView): number {
   if (left + width <= view.viewportWidth) {
     return 0;
   }
   const gutterWidth = getGutterWidth(view);
-  return left - gutterWidth - Math.max(0, (view.viewportWidth - gutterWidth - width) / 2);
+  return (
+    left -
+    gutterWidth -
+    Math.max(0, (view.viewportWidth - gutterWidth - width) * LEADING_WIDTH_FRACTION)
+  );
 }
 
 function measureBounds(view: ViewInstance, ancestor: ViewInstance): Promise<Bounds> {

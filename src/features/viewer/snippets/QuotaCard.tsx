@@ -3,11 +3,20 @@ import { View } from 'react-native';
 
 import { DAILY_VIEW_QUOTA } from '../../../domain/subscription/levelCapabilities';
 import { useRootNavigation } from '../../../state/routes';
-import { AppText, Button, createThemedStyles, gutters, radii, spacing } from '../../../ui';
+import {
+  AppText,
+  Button,
+  createThemedStyles,
+  gutters,
+  radii,
+  spacing,
+  useIsCompact,
+} from '../../../ui';
 
 export function QuotaCard() {
   const styles = useStyles();
   const navigation = useRootNavigation();
+  const isCompact = useIsCompact();
   return (
     <View style={styles.card}>
       <View aria-hidden style={styles.meter}>
@@ -15,7 +24,12 @@ export function QuotaCard() {
           <View key={viewIndex} style={styles.meterSegment} />
         ))}
       </View>
-      <AppText role="heading" variant="headlineSmall" color="onPrimaryContainer">
+      <AppText
+        role="heading"
+        variant="headlineSmall"
+        color="onPrimaryContainer"
+        style={isCompact && styles.compactTitle}
+      >
         {`You’ve used today’s ${DAILY_VIEW_QUOTA} full views`}
       </AppText>
       <AppText variant="bodyLarge" color="onPrimaryContainer" style={styles.message}>
@@ -42,6 +56,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   meter: { flexDirection: 'row', gap: spacing.xs, marginBottom: spacing.lg },
   meterSegment: { flex: 1, height: 6, borderRadius: radii.full, backgroundColor: colors.primary },
+  compactTitle: { fontSize: 19 },
   message: { marginTop: spacing.inline, marginBottom: spacing.xl },
   buttonRow: { flexDirection: 'row' },
 }));

@@ -15,7 +15,7 @@ import {
   spacing,
 } from '../../../ui';
 import { formatCount, formatNumber, joinDetails } from '../../../ui/format';
-import { formatPageTitle } from '../pages/pageLabels';
+import { findPageTitle } from '../pages/pageLabels';
 
 export interface SnippetRowsProps {
   readonly fileName: string;
@@ -55,7 +55,7 @@ export function SnippetRows({
 
   function renderSnippet(snippet: Snippet) {
     const label = joinDetails(
-      formatPageTitle(outline, format?.pageKind ?? null, snippet.documentPageNumber),
+      findPageTitle(outline, format?.pageKind ?? null, snippet.documentPageNumber),
       snippet.lineNumber !== null && `Line ${formatNumber(snippet.lineNumber)}`,
     );
     return (
