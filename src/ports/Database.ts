@@ -6,7 +6,7 @@ export type DatabaseName = 'index' | 'user-data';
 /** A `reader` connection writes only to its own temporary tables. */
 export type ConnectionRole = 'writer' | 'reader';
 
-export interface RunResult {
+interface RunResult {
   readonly changeCount: number;
 }
 

@@ -1,4 +1,4 @@
-export interface DatePickerOptions {
+interface DatePickerOptions {
   readonly initialDate: Date;
   readonly minDate?: Date;
   readonly maxDate?: Date;
