@@ -14,9 +14,9 @@ import { toFileUri } from './toFileUri';
 export function createAndroidDatabaseProvider(directoryPath: string): DatabaseProvider {
   return {
     // Without `useNewConnection`, the reader and the writer would share one connection.
-    openDatabase: (name) =>
+    openDatabase: (name, role) =>
       openDatabaseAsync(`${name}.db`, { useNewConnection: true }, directoryPath)
-        .then(createAndroidDatabase)
+        .then((connection) => createAndroidDatabase(connection, role))
         .catch(throwDatabaseError),
 
     async deleteDatabase(name) {

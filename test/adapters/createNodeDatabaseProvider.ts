@@ -25,7 +25,7 @@ export function createNodeDatabaseProvider({
     async openDatabase(name, role) {
       await mkdir(dirname(indexPath), { recursive: true });
       const isThreaded = hasWriterThread && name === 'index' && role === 'writer';
-      return isThreaded ? openWorkerDatabase(paths[name]) : openNodeDatabase(paths[name]);
+      return isThreaded ? openWorkerDatabase(paths[name]) : openNodeDatabase(paths[name], role);
     },
 
     async deleteDatabase(name) {

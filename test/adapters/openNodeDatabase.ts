@@ -1,17 +1,30 @@
 import Sqlite from 'better-sqlite3';
 
+import { createStatementCache } from '../../src/database/createStatementCache';
 import {
   DatabaseError,
+  type ConnectionRole,
   type Database,
   type DatabaseErrorCode,
   type SqlValue,
 } from '../../src/ports/Database';
 
 /** Opens a connection that runs its statements on the calling thread. */
-export async function openNodeDatabase(path: string): Promise<Database> {
+export async function openNodeDatabase(
+  path: string,
+  role: ConnectionRole = 'writer',
+): Promise<Database> {
   const connection = await callSqlite(() => new Sqlite(path, { timeout: 0 }));
   // better-sqlite3 turns foreign keys on by default, and expo-sqlite does not.
   connection.pragma('foreign_keys = OFF');
+  const statementCache = createStatementCache<Sqlite.Statement>(role);
+
+  /** The garbage collector finalizes an evicted statement. */
+  function prepareStatement(sql: string): Sqlite.Statement {
+    const statement = statementCache.takeStatement(sql) ?? connection.prepare(sql);
+    statementCache.putStatement(sql, statement);
+    return statement;
+  }
 
   return {
     executeScript: (sql) =>
@@ -20,11 +33,11 @@ export async function openNodeDatabase(path: string): Promise<Database> {
       }),
     runStatement: (sql, parameters = []) =>
       callSqlite(() => {
-        const { changes } = connection.prepare(sql).run(parameters.map(bindValue));
+        const { changes } = prepareStatement(sql).run(parameters.map(bindValue));
         return { changeCount: changes };
       }),
     queryRows: <Row>(sql: string, parameters: readonly SqlValue[] = []) =>
-      callSqlite(() => connection.prepare(sql).all(parameters.map(bindValue)) as Row[]),
+      callSqlite(() => prepareStatement(sql).all(parameters.map(bindValue)) as Row[]),
     close: () =>
       callSqlite(() => {
         connection.close();
