@@ -103,3 +103,22 @@ test.each([
     );
   },
 );
+
+test('Persian and Arabic yeh and kaf are equal', async () => {
+  const arabicSpelling = '\u0643\u064a\u0641';
+
+  const outcome = await searchDocument(arabicSpelling, buildQuery('\u06a9\u06cc\u0641'));
+
+  expect(outcome).toMatchObject(describeHits([arabicSpelling]));
+});
+
+test.each([
+  { query: 'צה״ל', text: 'צה"ל', expectedHits: ['צה"ל'] },
+  { query: 'צה"ל', text: 'צה״ל', expectedHits: ['צה״ל'] },
+  { query: 'צה"ל ארה"ב', text: 'ארה"ב עם צה"ל', expectedHits: ['ארה"ב', 'צה"ל'] },
+])(
+  'a Hebrew abbreviation is one word with either mark: $query',
+  async ({ query, text, expectedHits }) => {
+    expect(await searchDocument(text, buildQuery(query))).toMatchObject(describeHits(expectedHits));
+  },
+);

@@ -195,3 +195,9 @@ test.each([
     expect(await searchDocument(text, buildQuery(query))).toMatchObject(describeHits(expectedHits));
   },
 );
+
+test('a flag does not match the halves of two others', async () => {
+  const outcome = await searchDocument('🇩🇪🇸🇪 🇩🇪🇪🇸', buildQuery('🇪🇸'));
+
+  expect(outcome).toMatchObject(describeHits(['🇪🇸']));
+});

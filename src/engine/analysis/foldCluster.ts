@@ -49,6 +49,9 @@ const BASE_LETTERS: Readonly<Record<string, string>> = {
   Ŧ: 'T',
   ς: 'σ',
   '\u0671': '\u0627',
+  // Persian yeh and kaf, which Arabic keyboards and older files write with the Arabic letters.
+  '\u06cc': '\u064a',
+  '\u06a9': '\u0643',
   // Historic shapes, which Unicode counts as case variants of these letters.
   '\u1c80': 'в',
   '\u1c81': 'д',

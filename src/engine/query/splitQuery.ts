@@ -7,13 +7,13 @@ export interface Lexeme {
   readonly offset: number;
 }
 
-const QUOTES = '"“”„‟«»「」『』｢｣〝〞〟＂';
+const QUOTES = '"“”„‟«»「」『』｢｣〝〞〟＂״';
 
 /** What can follow a word without being a part of it: a prefix's star and sentence punctuation. */
 export const WORD_ENDING = '[*\\p{Terminal_Punctuation}]+';
 
-/** A quote that ends a word, as in `27" screen`, opens nothing. */
-const OPENING_QUOTE = `(?:(?<!\\S)[${QUOTES}]|[${QUOTES}](?=\\S))`;
+/** A quote opens nothing at a word's end, as in `27" screen`, or inside a Hebrew abbreviation. */
+const OPENING_QUOTE = `(?:(?<!\\S)[${QUOTES}]|(?<![\\u05d0-\\u05ea])[${QUOTES}](?=\\S))`;
 const QUOTED_TEXT = `${OPENING_QUOTE}[^${QUOTES}]*[${QUOTES}]`;
 const QUOTED_LEXEME = `${QUOTED_TEXT}(?:${WORD_ENDING}(?![^\\s)]))?`;
 const LOGICAL_WORD_CHARACTER = `(?:(?!${QUOTED_TEXT})[^\\s()（）])`;

@@ -19,6 +19,9 @@ const NO_MATCH = -1;
 const OPTIONAL_HYPHEN = /^-?\s*$/;
 const HYPHEN_AT_LINE_END = /-[^\S\n]*\n\s*/;
 const WHITESPACE_RUN = /\s*/y;
+/** A flag is a pair of regional indicators, so an odd number of them precedes its second one. */
+const INSIDE_FLAG =
+  /(?=[\u{1f1e6}-\u{1f1ff}])(?<=(?<![\u{1f1e6}-\u{1f1ff}])(?:[\u{1f1e6}-\u{1f1ff}]{2})*[\u{1f1e6}-\u{1f1ff}])/uy;
 
 export interface Occurrence extends TextRange {
   /** The offset of the phrase's anchor. An occurrence belongs to the chunk that holds it. */
@@ -55,6 +58,10 @@ export function findOccurrences(
 }
 
 function matchSymbols(text: string, start: number, { symbolRuns }: Gap): Occurrence | null {
+  INSIDE_FLAG.lastIndex = start;
+  if (INSIDE_FLAG.test(text)) {
+    return null;
+  }
   let end = start;
   for (const run of symbolRuns) {
     WHITESPACE_RUN.lastIndex = end;
