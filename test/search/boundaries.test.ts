@@ -109,3 +109,12 @@ describe('a token that is longer than a chunk', () => {
     expect(await searchDocument(token, buildQuery('xx*'))).toMatchObject(describeHits([token]));
   });
 });
+
+test.each([
+  { position: 'in a chunk without words', text: `=${' '.repeat(9000)}total` },
+  { position: '50 words before the term', text: `${'x = '.padStart(4000)}${'y '.repeat(50)}total` },
+])('a proximity match can start with a symbol $position', async ({ text }) => {
+  const outcome = await searchDocument(text, buildQuery('total = ~50'));
+
+  expect(outcome).toMatchObject(describeHits(['=', 'total']));
+});

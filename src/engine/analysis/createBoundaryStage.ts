@@ -4,6 +4,9 @@ import type { AnalyzedChunk } from './TextChunk';
 /** The tokens on each side of a boundary: the largest gap of a proximity query, and one term. */
 export const BOUNDARY_TOKEN_COUNT = 51;
 
+/** Marks a chunk without tokens, whose `boundary` does not show the tokens that follow it. */
+export const TOKENLESS_CHUNK_TERM = '∅';
+
 export interface ChunkWithBody extends Omit<AnalyzedChunk, 'boundary'> {
   readonly symbols: readonly string[];
 }
@@ -30,7 +33,7 @@ export function createBoundaryStage() {
   function addChunk(chunk: ChunkWithBody): void {
     const { firstTerms, lastTerms } = getEdgeTerms(chunk.body);
     incompleteBoundaries.forEach((boundary) => appendTerms(boundary, firstTerms));
-    // No match starts in a chunk without tokens, so it needs no boundary.
+    // A chunk without tokens does not wait for the next ones, because any number of such can follow.
     const boundary = { chunk, lastTerms, followingTerms: '', isComplete: lastTerms === '' };
     queue.push(boundary);
     incompleteBoundaries = [...incompleteBoundaries, boundary].filter(
@@ -61,5 +64,6 @@ function appendTerms(boundary: OpenBoundary, terms: string): void {
 function closeBoundary({ chunk, lastTerms, followingTerms }: OpenBoundary): AnalyzedChunk {
   const { symbols, ...columns } = chunk;
   const terms = followingTerms === '' ? [] : [lastTerms, followingTerms];
-  return { ...columns, boundary: [...terms, ...symbols].join(' ') };
+  const markers = lastTerms === '' ? [TOKENLESS_CHUNK_TERM] : [];
+  return { ...columns, boundary: [...terms, ...markers, ...symbols].join(' ') };
 }

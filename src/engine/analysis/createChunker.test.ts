@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 
+import { TOKENLESS_CHUNK_TERM } from './createBoundaryStage';
 import { createChunker } from './createChunker';
 import { MAX_CHUNK_LENGTH } from './createTextSplitter';
 import { foldText } from './foldText';
@@ -77,7 +78,7 @@ test('an unspaced run becomes its bigrams and its last character, also across pa
 test('a boundary continues through all following pages that are short', () => {
   const chunks = chunkTexts(['a\n', '...\n', 'b\n', 'c\n'], true);
 
-  expect(chunks.map((chunk) => chunk.boundary)).toEqual(['a b c', '', 'b c', '']);
+  expect(chunks.map((chunk) => chunk.boundary)).toEqual(['a b c', TOKENLESS_CHUNK_TERM, 'b c', '']);
 });
 
 test('a boundary has 51 tokens on each side', () => {

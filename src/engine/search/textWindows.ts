@@ -9,6 +9,9 @@ import { yieldIfDue } from '../scheduling';
 import { getChunkId } from '../storage/indexSchema';
 import { readChunksById } from '../storage/search/readChunks';
 
+/** About 250 KB of text, which crosses the database port in a few milliseconds. */
+export const MAX_CHUNKS_PER_READ = 64;
+
 /** Consecutive chunks of one document. */
 export interface TextWindow {
   readonly chunks: readonly TextChunk[];
@@ -90,9 +93,7 @@ async function extendWindows<Result extends object>(
     database,
     requests.flatMap((request) => request.chunkIds),
   );
-  const chunksById = new Map(
-    storedChunks.map((chunk) => [getChunkId(chunk.contentId, chunk.sequence), chunk]),
-  );
+  const chunksById = new Map(storedChunks.map((chunk) => [chunk.id, chunk]));
   return requests.flatMap(({ task, window, side, chunkIds }) => {
     const chunks = chunkIds.flatMap((chunkId) => chunksById.get(chunkId) ?? []);
     const hasAllChunks = chunks.length === chunkIds.length;

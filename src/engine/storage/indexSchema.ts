@@ -109,7 +109,7 @@ export const INDEX_MIGRATIONS: readonly string[] = [
     folded_characters TEXT,
     text TEXT NOT NULL
   );
-  CREATE INDEX chunks_ending_mid_line ON chunks (id) WHERE substr(CAST(text AS BLOB), -1) <> x'0a';
+  CREATE INDEX chunks_cut_inside_word ON chunks (id) WHERE folded_characters IS NULL;
 
   CREATE VIRTUAL TABLE chunk_index USING fts5 (
     body, boundary, content='', contentless_delete=1, tokenize='ascii'

@@ -1,6 +1,8 @@
 /** Derives conditions that every non-empty match of a pattern satisfies. */
 
-import { MAX_GLOB_MATCH_LENGTH } from '../../storage/search/readChunkWindows';
+import { uniqBy } from 'es-toolkit/array';
+
+import { MAX_GLOB_MATCH_LENGTH } from '../../storage/search/readChunks';
 import {
   approximateSet,
   countCharacters,
@@ -20,6 +22,10 @@ export type Factor = readonly CharacterSet[];
 export interface PatternAnalysis {
   /** Every hit contains at least one of these factors. None is empty. */
   readonly factors: readonly Factor[];
+  /** Every hit also contains one of these less selective factors, which can be empty. */
+  readonly secondFactors: readonly Factor[];
+  /** Every match starts with one of these factors, which can be empty. */
+  readonly prefixes: readonly Factor[];
   /** Every character of every hit is in this set. */
   readonly alphabet: CharacterSet;
 }
@@ -39,12 +45,23 @@ const UNSELECTIVE_SET_SIZE = 100;
 export function analyzePattern(root: PatternNode, isSingleLine: boolean): PatternAnalysis {
   const fullAlphabet = approximateSet(collectAlphabet(root));
   const alphabet = isSingleLine ? removeLineFeed(fullAlphabet) : fullAlphabet;
-  const factors = expandNode(root).map(selectFactor);
-  if (factors.some((factor) => factor.length === 0)) {
-    return { alphabet, factors: [[alphabet]] };
-  }
-  const factorsByKey = new Map(factors.map((factor) => [JSON.stringify(factor), factor]));
-  return { alphabet, factors: [...factorsByKey.values()] };
+  const factorLists = expandNode(root).map(splitAtGaps);
+  const rankedLists = factorLists.map((list) =>
+    [...list].sort((left, right) => estimateSelectivity(right) - estimateSelectivity(left)),
+  );
+  const factors = selectFactors(rankedLists, 0);
+  return {
+    alphabet,
+    factors: factors.some((factor) => factor.length === 0) ? [[alphabet]] : factors,
+    secondFactors: selectFactors(rankedLists, 1),
+    prefixes: selectFactors(factorLists, 0),
+  };
+}
+
+/** Returns the factor at `index` of each list, without duplicates. */
+function selectFactors(factorLists: readonly (readonly Factor[])[], index: number): Factor[] {
+  const factors = factorLists.map((list) => list[index] ?? []);
+  return uniqBy(factors, (factor) => JSON.stringify(factor));
 }
 
 function collectAlphabet(node: PatternNode): CharacterSet {
@@ -93,8 +110,8 @@ function concatenateExpansions(prefixes: Expansion[], suffixes: Expansion[]): Ex
   return prefixes.flatMap((prefix) => suffixes.map((suffix) => prefix.concat(suffix)));
 }
 
-/** Returns the most selective run between gaps, which is empty if `expansion` has only gaps. */
-function selectFactor(expansion: Expansion): Factor {
+/** The first factor is empty if `expansion` starts with a gap. */
+function splitAtGaps(expansion: Expansion): Factor[] {
   let run: CharacterSet[] = [];
   const runs = [run];
   for (const element of expansion) {
@@ -106,9 +123,7 @@ function selectFactor(expansion: Expansion): Factor {
       run.push(element);
     }
   }
-  return runs.reduce((best, next) =>
-    estimateSelectivity(next) > estimateSelectivity(best) ? next : best,
-  );
+  return runs;
 }
 
 function estimateSelectivity(factor: Factor): number {

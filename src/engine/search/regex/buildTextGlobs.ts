@@ -37,10 +37,12 @@ function translateFactor(factor: Factor): string[] {
   return listCharacters(firstSet).map((character) => `*${formatCharacter(character)}${suffix}*`);
 }
 
-/** Each glob is one pass over the text, so `\d{4}-\d{2}` starts at its hyphen. */
+/** Each glob is one pass over the text, so `\d{4}-\d{2}` starts at its hyphen. A space is too frequent. */
 function selectFirstIndex(factor: Factor): number {
   const sizes = factor.map(countCharacters);
-  const literalIndex = sizes.findIndex((size) => size <= LETTER_CASE_COUNT);
+  const literalIndex = factor.findIndex(
+    (set) => countCharacters(set) <= LETTER_CASE_COUNT && !listCharacters(set).includes(' '),
+  );
   return literalIndex >= 0 && factor.length - literalIndex >= MIN_SELECTIVE_LENGTH
     ? literalIndex
     : sizes.findIndex((size) => size <= MAX_ENUMERATED_SET_SIZE);

@@ -1,29 +1,26 @@
 /** Finds the files that a pattern matches. A file is a result as soon as it has one hit. */
 
 import {
-  listContents,
+  listContentCandidates,
   listNameCandidates,
+  type CandidateContent,
   type CandidateFile,
 } from '../../storage/search/patternCandidates';
-import type { ChunkWindow } from '../../storage/search/readChunkWindows';
 import type { FileMatch, ResultWriter } from '../../storage/search/ResultWriter';
-import { findRequiredTerms, listChunkQueues, type QueuedContent } from './listChunkQueues';
-import {
-  findTextHits,
-  findWindowHits,
-  MAX_WINDOW_COUNT,
-  readNextWindows,
-  type Scan,
-} from './scanChunks';
+import { NAME_BONUS } from '../../storage/search/selectRankedFiles';
+import { lookUpTerms, type TermLookup } from '../../storage/search/termBlocks';
+import { MAX_CHUNKS_PER_READ } from '../textWindows';
+import type { ChunkWindow } from './addContext';
+import { findTextHits, findWindowHits, readNextWindows, type Scan } from './scanChunks';
 import { createWholeWindow } from './scanText';
-
-const NAME_BONUS = 2;
 
 /** Scales a modification time to less than `NAME_BONUS`, and keeps milliseconds distinct. */
 const SCORE_PER_MS = 1e-14;
 
-/** Candidates after a file's first hit are read in vain, so each statement takes few per file. */
-const MAX_WINDOWS_PER_FILE = 4;
+/** Each term costs a seek in every index segment. With more terms, scanning the text is faster. */
+const MAX_TERM_COUNT = 300;
+
+const NO_REQUIRED_TERMS: TermLookup = { terms: [], lastContentId: 0 };
 
 interface TextMatch {
   readonly file: CandidateFile;
@@ -31,21 +28,43 @@ interface TextMatch {
 }
 
 export async function collectPatternMatches(scan: Scan, writer: ResultWriter): Promise<void> {
+  const { database, deadline } = scan;
   const nameMatchIds = await collectNameMatches(scan, writer);
   const requiredTerms = await findRequiredTerms(scan);
-  for await (const contents of listContents(scan.database, writer.scopeCondition)) {
-    if (contents.length === 0 || (await scan.deadline.checkExpired())) {
-      return;
-    }
-    const queuedContents = await listChunkQueues(scan, contents, requiredTerms);
-    const matches = await findTextMatches(scan, queuedContents);
+  for await (const contents of listContentCandidates(
+    database,
+    writer.scopeCondition,
+    requiredTerms,
+  )) {
+    const matches = await findTextMatches(scan, contents);
     await writer.addMatches(
       matches.map(({ file, firstSequence }) => ({
         ...buildFileMatch(file, nameMatchIds.has(file.fileId)),
         firstSequence,
       })),
     );
+    if (deadline.hasExpired) {
+      return;
+    }
   }
+}
+
+/** Returns terms of which every hit overlaps one, for the contents that the index can narrow. */
+async function findRequiredTerms({ database, pattern, deadline }: Scan): Promise<TermLookup> {
+  if (!pattern.termGlobs) {
+    return NO_REQUIRED_TERMS;
+  }
+  const terms: string[] = [];
+  let lastContentId = Number.MAX_SAFE_INTEGER;
+  for (const termGlob of pattern.termGlobs) {
+    const lookup = await lookUpTerms(database, termGlob, MAX_TERM_COUNT - terms.length);
+    if (!lookup || (await deadline.checkExpired())) {
+      return NO_REQUIRED_TERMS;
+    }
+    terms.push(...lookup.terms);
+    lastContentId = Math.min(lastContentId, lookup.lastContentId);
+  }
+  return { terms, lastContentId };
 }
 
 /** Returns the IDs of the files that it added to `writer`. */
@@ -73,25 +92,28 @@ async function collectNameMatches(scan: Scan, writer: ResultWriter): Promise<Set
   return fileIds;
 }
 
-async function findTextMatches(scan: Scan, pendingContents: QueuedContent[]): Promise<TextMatch[]> {
+/** Reads a few chunks of many files in each call, and stops reading a file at its first hit. */
+async function findTextMatches(scan: Scan, contents: CandidateContent[]): Promise<TextMatch[]> {
   const matches: TextMatch[] = [];
-  while (pendingContents.length > 0 && !(await scan.deadline.checkExpired())) {
-    const batch = pendingContents.splice(0, MAX_WINDOW_COUNT);
-    const windowLists = await readNextWindows(
-      scan,
-      batch.map(({ queue }) => queue),
-      Math.min(MAX_WINDOWS_PER_FILE, Math.floor(MAX_WINDOW_COUNT / batch.length)),
-    );
-    for (const [index, { content, queue }] of batch.entries()) {
-      const windows = windowLists[index] ?? [];
+  for (
+    let maxCount = 1;
+    contents.length > 0 && !(await scan.deadline.checkExpired());
+    maxCount *= 4
+  ) {
+    const batch = contents.splice(0, MAX_CHUNKS_PER_READ);
+    const countPerFile = Math.min(maxCount, Math.floor(MAX_CHUNKS_PER_READ / batch.length));
+    const queues = batch.map(({ chunkIds }) => chunkIds);
+    const allWindows = await readNextWindows(scan, queues, countPerFile);
+    for (const content of batch) {
+      const windows = allWindows.filter(({ chunk }) => chunk.contentId === content.contentId);
       const window = await findFirstMatchingWindow(scan, windows);
       if (window) {
-        const readIds = windows.slice(windows.indexOf(window)).map(({ chunkId }) => chunkId);
-        scan.knownCandidateIds.set(content.contentId, readIds.concat(queue));
-        matches.push({ file: content, firstSequence: window.sequence });
-      } else if (queue.length > 0) {
+        const readIds = windows.slice(windows.indexOf(window)).map(({ chunk }) => chunk.id);
+        scan.knownCandidateIds.set(content.contentId, readIds.concat(content.chunkIds));
+        matches.push({ file: content, firstSequence: window.chunk.sequence });
+      } else if (content.chunkIds.length > 0) {
         // It goes last, so that one large file cannot use up the time of all others.
-        pendingContents.push({ content, queue });
+        contents.push(content);
       }
     }
   }

@@ -1,7 +1,7 @@
 import { RE2JS } from 're2js';
 
 import type { SearchQuery } from '../../query/SearchQuery';
-import { analyzePattern } from './analyzePattern';
+import { analyzePattern, type Factor } from './analyzePattern';
 import { buildTermGlobs } from './buildTermGlobs';
 import { buildTextGlobs } from './buildTextGlobs';
 import { formatRegExpClass } from './CharacterSet';
@@ -23,6 +23,8 @@ export interface Pattern {
   readonly termGlobs: readonly string[] | null;
   /** Global. Matches an occurrence of any factor. */
   readonly factorRegExp: RegExp;
+  readonly secondFactorRegExp: RegExp;
+  readonly prefixRegExp: RegExp;
   /** Sticky. Captures the alphabet's run before an offset, and matches its run after it. */
   readonly segmentRegExp: RegExp;
 }
@@ -33,8 +35,10 @@ export function compilePattern(query: Omit<SearchQuery, 'maxTokenGap'>): Pattern
   const isGrep = query.syntax === 'grep';
   const flags = RE2JS.MULTILINE | (query.caseSensitive ? 0 : RE2JS.CASE_INSENSITIVE);
   const program = compileProgram(expandShorthands(query.text), flags);
-  const { factors, alphabet } = analyzePattern(convertParseTree(program.parseTree), isGrep);
-  const factorSources = factors.map((factor) => factor.map(formatRegExpClass).join(''));
+  const { factors, secondFactors, prefixes, alphabet } = analyzePattern(
+    convertParseTree(program.parseTree),
+    isGrep,
+  );
   const alphabetClass = formatRegExpClass(alphabet);
 
   return {
@@ -42,7 +46,13 @@ export function compilePattern(query: Omit<SearchQuery, 'maxTokenGap'>): Pattern
     program,
     textGlobs: buildTextGlobs(factors),
     termGlobs: buildTermGlobs(factors),
-    factorRegExp: new RegExp(factorSources.join('|'), 'gu'),
+    factorRegExp: new RegExp(formatFactors(factors), 'gu'),
+    secondFactorRegExp: new RegExp(formatFactors(secondFactors), 'u'),
+    prefixRegExp: new RegExp(formatFactors(prefixes), 'u'),
     segmentRegExp: new RegExp(`(?<=(${alphabetClass}*))${alphabetClass}*`, 'yu'),
   };
+}
+
+function formatFactors(factors: readonly Factor[]): string {
+  return factors.map((factor) => factor.map(formatRegExpClass).join('')).join('|');
 }

@@ -11,8 +11,9 @@ import { findNameHits } from './scanText';
 const DEFAULT_TIMEOUT_MS = 5000;
 
 /**
- * Compiles a Regex or Grep query, or throws `QueryError`. Each call on the result stops after
- * `timeoutMs` with what it has found.
+ * Compiles a Regex or Grep query, or throws `QueryError`. The search for files stops after
+ * `timeoutMs` with what it has found. One file's hits are read to the end, so that their count is
+ * exact; only `signal` stops that.
  */
 export function compilePatternQuery(
   database: Database,
@@ -22,8 +23,8 @@ export function compilePatternQuery(
   const pattern = compilePattern(query);
   const knownCandidateIds = new Map<number, readonly number[]>();
 
-  function startScan(signal: AbortSignal | undefined): Scan {
-    return { database, pattern, knownCandidateIds, deadline: createDeadline(timeoutMs, signal) };
+  function startScan(signal: AbortSignal | undefined, durationMs = timeoutMs): Scan {
+    return { database, pattern, knownCandidateIds, deadline: createDeadline(durationMs, signal) };
   }
 
   return {
@@ -34,6 +35,6 @@ export function compilePatternQuery(
     },
     findNameHits: (name) => findNameHits(pattern, name),
     readFirstHits: (locations, signal) => readFirstHits(startScan(signal), locations),
-    readHits: (contentId, signal) => readHits(startScan(signal), contentId),
+    readHits: (contentId, signal) => readHits(startScan(signal, Infinity), contentId),
   };
 }

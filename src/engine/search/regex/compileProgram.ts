@@ -46,7 +46,7 @@ export const ASSERTION = {
   noWordBoundary: 32,
 };
 
-interface Instruction {
+export interface Instruction {
   readonly op: number;
   /** The index of the next instruction. */
   readonly out: number;
@@ -59,9 +59,6 @@ export interface Program {
   readonly parseTree: Re2Node;
   readonly instructions: readonly Instruction[];
   readonly startIndex: number;
-  readonly hasWordAssertion: boolean;
-  /** Runs the DFA of re2js, which takes only ASCII for word characters. */
-  hasMatch(text: string): boolean;
 }
 
 /** `source` must be valid. Throws `QueryError` if its repetitions expand too far. */
@@ -72,16 +69,7 @@ export function compileProgram(source: string, flags: number): Program {
   }
   patternSet.compile();
   const instructions = patternSet.prog.inst as Instruction[];
-  const wordAssertions = ASSERTION.wordBoundary | ASSERTION.noWordBoundary;
-  return {
-    parseTree,
-    instructions,
-    startIndex: patternSet.prog.start,
-    hasWordAssertion: instructions.some(
-      ({ op, arg }) => op === OPCODE.assert && arg & wordAssertions,
-    ),
-    hasMatch: (text) => patternSet.match(text).length > 0,
-  };
+  return { parseTree, instructions, startIndex: patternSet.prog.start };
 }
 
 /** Throws `RE2JSSyntaxException`. `RE2Set` is the only class that parses without compiling. */

@@ -3,14 +3,14 @@
 import type { Database } from '../../../ports/Database';
 import { getNextOffset } from '../../analysis/characterClasses';
 import type { TextRange } from '../../analysis/TextChunk';
-import { readChunkWindows, type ChunkWindow } from '../../storage/search/readChunkWindows';
+import { readMatchingChunks } from '../../storage/search/readChunks';
+import { addContext, type ChunkWindow } from './addContext';
 import type { Pattern } from './compilePattern';
 import type { Deadline } from './createDeadline';
-import { scanText, type TextWindow } from './scanText';
+import { scanText, type ScanWindow } from './scanText';
 
-/** These bound one statement: the pairs of chunk and glob that it tests, and the rows it returns. */
+/** The pairs of chunk and glob that one statement tests. */
 const MAX_GLOB_TEST_COUNT = 4096;
-export const MAX_WINDOW_COUNT = 128;
 
 export interface Scan {
   readonly database: Database;
@@ -20,31 +20,32 @@ export interface Scan {
   readonly knownCandidateIds: Map<number, readonly number[]>;
 }
 
-/** The IDs of one content's chunks that are yet to be read, ascending. */
-export type ChunkQueue = number[];
-
-/** Reads the next candidates of each queue, and removes the IDs that it tested from the queue. */
+/**
+ * Reads the next candidates of each queue of ascending chunk IDs, and removes the IDs that it tested
+ * from the queue.
+ */
 export async function readNextWindows(
-  { database, pattern }: Scan,
-  queues: readonly ChunkQueue[],
+  scan: Scan,
+  queues: readonly number[][],
   maxCountPerList: number,
-): Promise<ChunkWindow[][]> {
-  const globs = pattern.textGlobs;
+): Promise<ChunkWindow[]> {
+  const globs = scan.pattern.textGlobs;
   const idCount = Math.ceil(MAX_GLOB_TEST_COUNT / Math.max(1, globs.length) / queues.length);
   const chunkIdLists = queues.map((queue) => queue.slice(0, idCount));
-  const windowLists = await readChunkWindows(database, { chunkIdLists, globs, maxCountPerList });
-  queues.forEach((queue, index) => {
-    const windowAtLimit = windowLists[index]?.[maxCountPerList - 1];
-    queue.splice(0, windowAtLimit ? queue.indexOf(windowAtLimit.chunkId) + 1 : idCount);
-  });
-  return windowLists;
+  const chunks = await readMatchingChunks(scan.database, { chunkIdLists, globs, maxCountPerList });
+  const readIds = new Set(chunks.map((chunk) => chunk.id));
+  for (const queue of queues) {
+    const idAtLimit = queue.slice(0, idCount).filter((id) => readIds.has(id))[maxCountPerList - 1];
+    queue.splice(0, idAtLimit === undefined ? idCount : queue.indexOf(idAtLimit) + 1);
+  }
+  return addContext(scan, chunks);
 }
 
 /** Returns the hits of `window` in order, until there are `maxCount` or the deadline expires. */
 export async function findTextHits(
   { pattern, deadline }: Scan,
-  window: TextWindow,
-  maxCount: number,
+  window: ScanWindow,
+  maxCount = Infinity,
 ): Promise<TextRange[]> {
   const hits: TextRange[] = [];
   if (await deadline.checkExpired()) {
@@ -70,27 +71,20 @@ interface WindowLimits {
 }
 
 /**
- * Returns hits as document offsets. They can start in `textBefore`, because a chunk is a candidate
+ * Returns hits as document offsets. They can start before the chunk, because a chunk is a candidate
  * if it holds a hit's factor, wherever the hit starts.
  */
 export async function findWindowHits(
   scan: Scan,
-  window: ChunkWindow,
-  { startOffset = 0, endOffset = getChunkEnd(window), maxCount = Infinity }: WindowLimits,
+  { chunk, text, startOffset: textOffset, isTruncated }: ChunkWindow,
+  limits: WindowLimits,
 ): Promise<TextRange[]> {
-  const text = window.textBefore + window.text + window.textAfter;
-  const textOffset = window.startOffset - window.textBefore.length;
   // Inside a document, the first character only tells `^` and `\b` what precedes the second.
   const minStart = textOffset > 0 ? getNextOffset(text, 0) : 0;
   const hitStartRange = {
-    start: Math.max(minStart, startOffset - textOffset),
-    end: endOffset - textOffset,
+    start: Math.max(minStart, (limits.startOffset ?? 0) - textOffset),
+    end: (limits.endOffset ?? chunk.startOffset + chunk.text.length) - textOffset,
   };
-  const isTruncated = textOffset + text.length < window.documentLength;
-  const hits = await findTextHits(scan, { text, hitStartRange, isTruncated }, maxCount);
+  const hits = await findTextHits(scan, { text, hitStartRange, isTruncated }, limits.maxCount);
   return hits.map(({ start, end }) => ({ start: textOffset + start, end: textOffset + end }));
-}
-
-export function getChunkEnd(window: ChunkWindow): number {
-  return window.startOffset + window.text.length;
 }

@@ -5,7 +5,7 @@
  * no ASCII symbol and are quoted, so no query text is read as FTS5 syntax.
  */
 
-import { BOUNDARY_TOKEN_COUNT } from '../../analysis/createBoundaryStage';
+import { BOUNDARY_TOKEN_COUNT, TOKENLESS_CHUNK_TERM } from '../../analysis/createBoundaryStage';
 import { foldCase } from '../../analysis/foldText';
 import { listIndexedSymbols, listTerms, toIndexForm } from '../../analysis/indexForm';
 import {
@@ -34,8 +34,6 @@ interface Term {
 interface MatchExpression {
   /** `null` if the index cannot narrow the chunks, as for `=>`. */
   readonly text: string | null;
-  /** A match can be anchored in any chunk of a file that has a matching row. */
-  readonly selectsWholeFiles?: boolean;
   /** Every file with a matching row has a match, letter case aside. */
   readonly isExact: boolean;
 }
@@ -93,9 +91,7 @@ function buildProximityExpression(node: ProximityNode): MatchExpression {
   const { phrases, maxTokenGap } = node;
   const phraseExpressions = phrases.flatMap((phrase) => buildPhraseExpression(phrase).text ?? []);
   if (phraseExpressions.length < phrases.length) {
-    // The phrase without postings can be the first of a match.
-    const text = phraseExpressions[0] ?? null;
-    return { text, selectsWholeFiles: text !== null, isExact: false };
+    return { text: buildSymbolProximityExpression(node), isExact: false };
   }
   const [longest = 0, secondLongest = 0] = phrases
     .map(countPhraseTokens)
@@ -124,6 +120,19 @@ function buildProximityExpression(node: ProximityNode): MatchExpression {
     text: groups.map((group) => `NEAR(${group}, ${distance})`).join(' OR '),
     isExact: !sharesToken && !phrases.some(hasSymbols),
   };
+}
+
+/**
+ * A phrase without postings can be the first of a match. The row of its chunk still holds the match's
+ * first token, in one of its columns, unless the chunk has no tokens.
+ */
+function buildSymbolProximityExpression(node: ProximityNode): string | null {
+  const firstTerms = node.phrases.flatMap(listSpellings).flatMap((terms) => terms.slice(0, 1));
+  if (firstTerms.length === 0 || countsKoreanWords(node)) {
+    return null;
+  }
+  const terms = [...firstTerms, { text: TOKENLESS_CHUNK_TERM, isPrefix: false }];
+  return terms.map((term) => formatSpelling([term])).join(' OR ');
 }
 
 /** Lists the term sequences that start an occurrence: `e-mail` is two terms or one. */

@@ -68,7 +68,6 @@ function buildSelector(leaf: LeafNode, caseSensitive: boolean, isPositive: boole
   return {
     isPositive,
     matchExpression: expression.text,
-    selectsWholeFiles: expression.selectsWholeFiles ?? false,
     isExact,
     countedTerms: term && { min: term.text, max: term.text + (term.isPrefix ? MAX_CHARACTER : '') },
     textFilter: isExact ? null : buildTextFilter(leaf, caseSensitive),

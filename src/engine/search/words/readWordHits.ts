@@ -4,9 +4,10 @@ import { getChunkId } from '../../storage/indexSchema';
 import { listCandidateChunkIds } from '../../storage/search/leafSelections';
 import { MAX_SNIPPET_LENGTH } from '../cutSnippet';
 import type { ChunkLocation, HitBatch } from '../CompiledQuery';
+import { MAX_CHUNKS_PER_READ } from '../textWindows';
 import { createHitMerger, mergeHits } from './createHitMerger';
 import type { QueryPlan } from './planQuery';
-import { hasHits, MAX_CHUNKS_PER_READ, scanChunks, type ScannedChunk } from './scanChunks';
+import { hasHits, scanChunks, type ScannedChunk } from './scanChunks';
 
 /** Enough for a list of snippets, whose reader stops early. */
 const FIRST_READ_CHUNK_COUNT = 24;

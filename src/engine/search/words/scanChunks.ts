@@ -3,9 +3,6 @@ import { readChunksById, type StoredChunk } from '../../storage/search/readChunk
 import { evaluateWindows } from '../textWindows';
 import { matchChunk, type HitsByLeaf, type LeafMatcher } from './matchLeaves';
 
-/** About 250 KB of text, which crosses the database port in a few milliseconds. */
-export const MAX_CHUNKS_PER_READ = 64;
-
 export interface ScannedChunk {
   readonly chunk: StoredChunk;
   readonly hitsByLeaf: HitsByLeaf;

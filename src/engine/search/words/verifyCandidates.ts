@@ -1,14 +1,14 @@
 import type { Database } from '../../../ports/Database';
 import { yieldIfDue } from '../../scheduling';
-import { getChunkId } from '../../storage/indexSchema';
 import type {
   Candidate,
   Confirmation,
   LeafMatchTable,
 } from '../../storage/search/createLeafMatchTable';
+import { MAX_CHUNKS_PER_READ } from '../textWindows';
 import { matchName, type LeafMatcher } from './matchLeaves';
 import type { QueryPlan } from './planQuery';
-import { hasHits, MAX_CHUNKS_PER_READ, scanChunks } from './scanChunks';
+import { hasHits, scanChunks } from './scanChunks';
 
 /** Confirms the rows of `table` that SQL could not decide. Returns whether there were any. */
 export async function verifyCandidates(
@@ -57,7 +57,7 @@ async function verifyTexts(
     const matchingChunkIds = new Set(
       (await scanChunks(database, matcher, batchChunkIds, signal))
         .filter(({ hitsByLeaf }) => hasHits(hitsByLeaf))
-        .map(({ chunk }) => getChunkId(chunk.contentId, chunk.sequence)),
+        .map(({ chunk }) => chunk.id),
     );
     for (const candidate of batch) {
       const firstChunkId = candidate.chunkIds.find((chunkId) => matchingChunkIds.has(chunkId));

@@ -23,8 +23,6 @@ export interface LeafSelector {
   readonly isPositive: boolean;
   /** An FTS5 expression; `null` selects every chunk. */
   readonly matchExpression: string | null;
-  /** One chunk that satisfies `matchExpression` selects all chunks of its file. */
-  readonly selectsWholeFiles: boolean;
   /** A file with a selected chunk needs no verification. */
   readonly isExact: boolean;
   /** The inclusive range of terms whose instances are the leaf's hits. */

@@ -2,12 +2,12 @@ import type { Database } from '../../../ports/Database';
 import {
   LEAF_MATCH_COLUMNS,
   limitCountedTerms,
-  parseChunkIds,
   selectAllFiles,
   selectNameMatches,
   selectTextMatches,
 } from './leafSelections';
 import type { LeafCondition, LeafQuery } from './LeafSelector';
+import { parseChunkIds } from './readChunks';
 import { selectRankedFiles } from './selectRankedFiles';
 import { embedSql, runSql, selectRows, sql, uniteSelections, type SqlFragment } from './sql';
 
@@ -123,7 +123,7 @@ async function* readCandidates(database: Database, searchId: number): AsyncGener
       sql`SELECT id AS rowId, leaf_index AS leafIndex, matched_name AS name,
           candidate_chunk_ids AS chunkIds
         FROM leaf_matches WHERE search_id = ${searchId} AND NOT is_confirmed AND id > ${lastRowId}
-        ORDER BY id LIMIT ${CANDIDATES_PER_READ}`,
+        ORDER BY id LIMIT ${embedSql(CANDIDATES_PER_READ)}`,
     );
     if (rows.length > 0) {
       yield rows.map((row) => ({ ...row, chunkIds: parseChunkIds(row.chunkIds) }));

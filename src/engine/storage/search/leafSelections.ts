@@ -3,7 +3,9 @@
 import type { Database } from '../../../ports/Database';
 import { CHUNK_SEQUENCE_BITS, getChunkId } from '../indexSchema';
 import type { LeafSelector, TextFilter } from './LeafSelector';
+import { parseChunkIds } from './readChunks';
 import {
+  bindOpaquely,
   embedSql,
   joinConditions,
   selectRows,
@@ -57,7 +59,7 @@ export function selectNameMatches({ nameFilter }: LeafSelector, scope: SqlFragme
     SELECT id, content_id, ${Number(nameFilter.isExact)}, name, NULL, NULL, 0, NULL, NULL
     FROM files
     WHERE instr(normalized_name, ${nameFilter.substring})
-      AND ' ' || normalized_name || ' ' GLOB ${nameFilter.glob} AND ${scope}`;
+      AND ' ' || normalized_name || ' ' GLOB ${bindOpaquely(nameFilter.glob)} AND ${scope}`;
 }
 
 export function selectAllFiles(scope: SqlFragment): SqlFragment {
@@ -104,11 +106,6 @@ export async function countTermInstances(
   return JSON.parse(row?.counts ?? '{}') as Record<number, number>;
 }
 
-/** Parses a JSON array of chunk IDs, and sorts it. */
-export function parseChunkIds(json: string | null): number[] {
-  return (JSON.parse(json ?? '[]') as number[]).sort((left, right) => left - right);
-}
-
 function selectContentFrequencies(selector: LeafSelector): SqlFragment {
   const { countedTerms, isExact } = selector;
   if (countedTerms) {
@@ -126,16 +123,7 @@ function selectContentFrequencies(selector: LeafSelector): SqlFragment {
     GROUP BY 1`;
 }
 
-function selectChunkIds({
-  matchExpression,
-  selectsWholeFiles,
-  textFilter,
-}: LeafSelector): SqlFragment {
-  if (selectsWholeFiles) {
-    return sql`
-      SELECT id FROM chunks WHERE id >> ${SEQUENCE_BITS} IN (
-        SELECT rowid >> ${SEQUENCE_BITS} FROM chunk_index WHERE chunk_index MATCH ${matchExpression})`;
-  }
+function selectChunkIds({ matchExpression, textFilter }: LeafSelector): SqlFragment {
   const condition = textFilter ? formatTextFilter(textFilter) : sql`TRUE`;
   if (matchExpression === null) {
     return sql`SELECT id FROM chunks WHERE ${condition}`;
@@ -152,9 +140,12 @@ function formatTextFilter({
   characterGlobs,
 }: TextFilter): SqlFragment {
   const hasEveryCharacter = joinConditions(
-    characterGlobs.map((glob) => sql`(folded_characters GLOB ${glob} OR text GLOB ${glob})`),
+    characterGlobs.map(
+      (glob) =>
+        sql`(folded_characters GLOB ${bindOpaquely(glob)} OR text GLOB ${bindOpaquely(glob)})`,
+    ),
     'AND',
   );
-  return sql`(folded_characters IS NULL OR text GLOB ${literalGlob}
-    OR (folded_characters GLOB ${anyCharacterGlob} AND ${hasEveryCharacter}))`;
+  return sql`(folded_characters IS NULL OR text GLOB ${bindOpaquely(literalGlob)}
+    OR (folded_characters GLOB ${bindOpaquely(anyCharacterGlob)} AND ${hasEveryCharacter}))`;
 }

@@ -1,13 +1,19 @@
-/** Lists the files and chunks that a pattern could match. Each statement reads a bounded range. */
+/** Lists the files and chunks that a pattern could match, in pages of a bounded size. */
+
+import { range } from 'es-toolkit/math';
 
 import type { Database } from '../../../ports/Database';
+import { TOKENLESS_CHUNK_TERM } from '../../analysis/createBoundaryStage';
 import { CHUNK_SEQUENCE_BITS, getChunkId } from '../indexSchema';
-import { embedSql, joinConditions, selectRows, sql, type SqlFragment } from './sql';
+import { parseChunkIds } from './readChunks';
+import { embedSql, matchAnyGlob, selectRows, sql, type SqlFragment } from './sql';
+import type { TermLookup } from './termBlocks';
 
-const FILES_PER_PAGE = 2000;
+const FILES_PER_PAGE = 1000;
 
-/** The condition of the index `chunks_ending_mid_line`. As a blob, the text needs no decoding. */
-export const ENDS_MID_LINE = embedSql(`substr(CAST(text AS BLOB), -1) <> x'0a'`);
+const FILE_COLUMNS = embedSql(
+  'files.id AS fileId, files.content_id AS contentId, modified_at_ms AS modifiedAtMs',
+);
 
 export interface CandidateFile {
   readonly fileId: number;
@@ -15,103 +21,109 @@ export interface CandidateFile {
   readonly modifiedAtMs: number;
 }
 
+interface CandidateName extends CandidateFile {
+  readonly name: string;
+}
+
 export interface CandidateContent extends CandidateFile {
   readonly contentId: number;
+  /** Ascending. */
+  readonly chunkIds: number[];
+}
+
+interface ContentRow extends Omit<CandidateContent, 'chunkIds'> {
   readonly chunkCount: number;
+  /** A JSON array; `null` if every chunk is a candidate. */
+  readonly chunkIds: string | null;
 }
 
-export function matchAnyGlob(column: string, globs: readonly string[]): SqlFragment {
-  return joinConditions(
-    globs.map((glob) => sql`${embedSql(column)} GLOB ${glob}`),
-    'OR',
-  );
+/** Both bounds are inclusive. */
+interface ContentIdRange {
+  readonly firstId: number;
+  readonly lastId: number;
 }
 
-/** Yields pages, possibly empty, of the files in scope whose name matches one of `globs`. */
+/** Yields pages of the files in scope whose name matches one of `globs`. */
 export async function* listNameCandidates(
   database: Database,
   scopeCondition: string,
   globs: readonly string[],
-): AsyncGenerator<(CandidateFile & { readonly name: string })[]> {
-  let previousId = 0;
-  let lastId = await findLastIdOfPage(database, previousId);
-  while (lastId !== null) {
-    yield await selectRows(
+): AsyncGenerator<CandidateName[]> {
+  let previousId: number | undefined = 0;
+  while (previousId !== undefined) {
+    const page: CandidateName[] = await selectRows(
       database,
-      sql`SELECT id AS fileId, content_id AS contentId, modified_at_ms AS modifiedAtMs, name
-        FROM files WHERE id > ${previousId} AND id <= ${lastId}
-        AND ${matchAnyGlob('name', globs)} AND (${embedSql(scopeCondition)})`,
+      sql`SELECT ${FILE_COLUMNS}, name FROM files
+        WHERE id > ${previousId} AND ${matchAnyGlob(sql`name`, globs)} AND ${embedSql(scopeCondition)}
+        ORDER BY id LIMIT ${embedSql(FILES_PER_PAGE)}`,
     );
-    previousId = lastId;
-    lastId = await findLastIdOfPage(database, previousId);
+    yield page;
+    previousId = page[FILES_PER_PAGE - 1]?.fileId;
   }
 }
 
-async function findLastIdOfPage(database: Database, previousId: number): Promise<number | null> {
-  const [row] = await selectRows<{ lastId: number | null }>(
-    database,
-    sql`SELECT max(id) AS lastId
-      FROM (SELECT id FROM files WHERE id > ${previousId} ORDER BY id LIMIT ${FILES_PER_PAGE})`,
-  );
-  return row?.lastId ?? null;
-}
-
-/** Yields pages of the contents of the files in scope, by ascending content ID. */
-export async function* listContents(
+/** Yields pages of the contents in scope, narrowed to the chunks with one of `requiredTerms`. */
+export async function* listContentCandidates(
   database: Database,
   scopeCondition: string,
+  requiredTerms: TermLookup,
 ): AsyncGenerator<CandidateContent[]> {
-  let page: CandidateContent[] = [];
-  do {
-    page = await selectRows(
+  const isNarrowed = sql`files.content_id <= ${requiredTerms.lastContentId}`;
+  for (const ids of await listContentIdRanges(database)) {
+    const rows = await selectRows<ContentRow>(
       database,
-      sql`SELECT id AS fileId, content_id AS contentId, modified_at_ms AS modifiedAtMs,
-          (SELECT chunk_count FROM contents WHERE contents.id = content_id) AS chunkCount
-        FROM files
-        WHERE content_id > ${page.at(-1)?.contentId ?? 0} AND (${embedSql(scopeCondition)})
-        ORDER BY content_id LIMIT ${FILES_PER_PAGE}`,
+      sql`WITH narrowed AS MATERIALIZED (
+          SELECT id >> ${CHUNK_SEQUENCE_BITS} AS content_id, json_group_array(id) AS chunk_ids
+          FROM (${selectChunksWithTerms(requiredTerms.terms, ids)}) GROUP BY 1
+        )
+        SELECT ${FILE_COLUMNS}, 0 AS chunkCount, chunk_ids AS chunkIds
+        FROM narrowed CROSS JOIN files USING (content_id)
+        WHERE ${isNarrowed} AND ${embedSql(scopeCondition)}
+        UNION ALL
+        SELECT ${FILE_COLUMNS}, chunk_count, NULL
+        FROM files CROSS JOIN contents ON contents.id = content_id
+        WHERE content_id BETWEEN ${ids.firstId} AND ${ids.lastId}
+        AND NOT ${isNarrowed} AND ${embedSql(scopeCondition)}`,
     );
-    yield page;
-  } while (page.length === FILES_PER_PAGE);
+    yield rows.map((row) => ({
+      ...row,
+      chunkIds: row.chunkIds
+        ? parseChunkIds(row.chunkIds)
+        : buildChunkIds(row.contentId, row.chunkCount),
+    }));
+  }
 }
 
-export async function countChunks(database: Database, contentId: number): Promise<number> {
+export async function listChunkIds(database: Database, contentId: number): Promise<number[]> {
   const [row] = await selectRows<{ chunkCount: number }>(
     database,
     sql`SELECT chunk_count AS chunkCount FROM contents WHERE id = ${contentId}`,
   );
-  return row?.chunkCount ?? 0;
+  return buildChunkIds(contentId, row?.chunkCount ?? 0);
+}
+
+function buildChunkIds(contentId: number, chunkCount: number): number[] {
+  return range(getChunkId(contentId, 0), getChunkId(contentId, chunkCount));
+}
+
+function listContentIdRanges(database: Database): Promise<ContentIdRange[]> {
+  return selectRows(
+    database,
+    sql`SELECT min(id) AS firstId, max(id) AS lastId FROM contents GROUP BY id / ${FILES_PER_PAGE}`,
+  );
 }
 
 /**
- * Lists, in order, the IDs of the chunks that hold one of `terms`. It adds the chunks on both sides
- * of a cut inside a line, where the index does not show every substring.
+ * A substring that starts in a chunk has its terms in the chunk's `body` or `boundary`. The exceptions
+ * are a chunk without tokens and one that is cut inside a word.
  */
-export async function listChunkIdsWithTerms(
-  database: Database,
-  terms: readonly string[],
-  contentIds: { readonly first: number; readonly last: number },
-): Promise<number[]> {
-  const firstId = getChunkId(contentIds.first, 0);
-  const lastId = getChunkId(contentIds.last + 1, 0) - 1;
-  // A term holds no quotation mark, and the empty phrase matches nothing.
-  const expression = `"${terms.join('" OR "')}"`;
-  const [row] = await selectRows<{ chunkIds: string }>(
-    database,
-    sql`WITH cuts AS (
-        SELECT id FROM chunks INDEXED BY chunks_ending_mid_line
-        WHERE ${ENDS_MID_LINE} AND id BETWEEN ${firstId} AND ${lastId}
-        AND id + 1 < (
-          SELECT (contents.id << ${CHUNK_SEQUENCE_BITS}) + chunk_count FROM contents
-          WHERE contents.id = chunks.id >> ${CHUNK_SEQUENCE_BITS}
-        )
-      )
-      SELECT json_group_array(id ORDER BY id) AS chunkIds FROM (
-        SELECT rowid AS id FROM chunk_index (${expression})
-        WHERE rowid BETWEEN ${firstId} AND ${lastId}
-        UNION SELECT id FROM cuts
-        UNION SELECT id + 1 FROM cuts
-      )`,
-  );
-  return JSON.parse(row?.chunkIds ?? '[]') as number[];
+function selectChunksWithTerms(terms: readonly string[], ids: ContentIdRange): SqlFragment {
+  // A term holds no quotation mark.
+  const expression = `"${[...terms, TOKENLESS_CHUNK_TERM].join('" OR "')}"`;
+  const isInRange = sql`rowid >= ${getChunkId(ids.firstId, 0)} AND rowid < ${getChunkId(ids.lastId + 1, 0)}`;
+  return sql`
+    SELECT rowid AS id FROM chunk_index (${expression}) WHERE ${isInRange}
+    UNION
+    SELECT id FROM chunks INDEXED BY chunks_cut_inside_word
+    WHERE folded_characters IS NULL AND ${isInRange}`;
 }

@@ -87,7 +87,7 @@ export function readResultPage(
       FROM (
         SELECT * FROM results WHERE result_set_id = ${resultSetId} AND ${formatFilter(filter)}
         ORDER BY ${order}
-        LIMIT ${RESULT_PAGE_SIZE} OFFSET ${(resultPageNumber - 1) * RESULT_PAGE_SIZE}
+        LIMIT ${embedSql(RESULT_PAGE_SIZE)} OFFSET ${(resultPageNumber - 1) * RESULT_PAGE_SIZE}
       ) AS results LEFT JOIN files ON files.id = file_id
       ORDER BY ${order}`,
   );

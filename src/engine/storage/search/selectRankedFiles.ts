@@ -4,7 +4,7 @@ import { embedSql, joinConditions, sql, type SqlFragment } from './sql';
 
 const BM25_K1 = 1.2;
 const BM25_B = 0.75;
-const NAME_BONUS = 2;
+export const NAME_BONUS = 2;
 
 /**
  * Combines the confirmed rows of `leaf_matches` into one row per result, for `ResultWriter`.

@@ -11,13 +11,23 @@ export function sql(
   strings: TemplateStringsArray,
   ...values: readonly (SqlValue | SqlFragment)[]
 ): SqlFragment {
-  const fragments = values.map((value) =>
-    typeof value === 'object' && value !== null ? value : { text: '?', parameters: [value] },
-  );
-  return {
-    text: strings.map((text, index) => text + (fragments[index]?.text ?? '')).join(''),
-    parameters: fragments.flatMap((fragment) => fragment.parameters),
-  };
+  let text = strings[0] ?? '';
+  const parameters: SqlValue[] = [];
+  values.forEach((value, index) => {
+    const fragment =
+      typeof value === 'object' && value !== null ? value : { text: '?', parameters: [value] };
+    text += fragment.text + (strings[index + 1] ?? '');
+    parameters.push(...fragment.parameters);
+  });
+  return { text, parameters };
+}
+
+/**
+ * Binds `value` inside an expression. The query planner reads a plain parameter of GLOB or LIMIT, so
+ * SQLite would compile the prepared statement again on every run.
+ */
+export function bindOpaquely(value: string | number): SqlFragment {
+  return sql`coalesce(${value}, NULL)`;
 }
 
 /** Makes a fragment of text that the program wrote. Never pass it a user's text. */
@@ -36,6 +46,13 @@ export function joinConditions(
     text: `(${conditions.map((condition) => condition.text).join(` ${operator} `)})`,
     parameters: conditions.flatMap((condition) => condition.parameters),
   };
+}
+
+export function matchAnyGlob(operand: SqlFragment, globs: readonly string[]): SqlFragment {
+  return joinConditions(
+    globs.map((glob) => sql`${operand} GLOB ${bindOpaquely(glob)}`),
+    'OR',
+  );
 }
 
 export function selectRows<Row>(database: Database, statement: SqlFragment): Promise<Row[]> {

@@ -7,7 +7,7 @@
  */
 
 import type { Database } from '../../../ports/Database';
-import { selectRows, sql } from './sql';
+import { bindOpaquely, selectRows, sql } from './sql';
 
 const TERMS_PER_BLOCK = 500;
 
@@ -72,7 +72,8 @@ export async function lookUpTerms(
     sql`SELECT last_content_id AS lastContentId, (
         SELECT json_group_array(value) FROM (
           SELECT value FROM term_blocks CROSS JOIN json_each(terms)
-          WHERE terms GLOB ${blockGlob} AND value GLOB ${termGlob} LIMIT ${maxCount + 1}
+          WHERE terms GLOB ${bindOpaquely(blockGlob)} AND value GLOB ${bindOpaquely(termGlob)}
+          LIMIT ${bindOpaquely(maxCount + 1)}
         )
       ) AS terms
       FROM term_blocks LIMIT 1`,

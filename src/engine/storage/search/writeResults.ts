@@ -64,11 +64,15 @@ function createResultWriter(
   return {
     scopeCondition,
     addSelection,
-    addMatches: (matches) =>
-      addSelection(sql`
+    async addMatches(matches) {
+      if (matches.length === 0) {
+        return;
+      }
+      await addSelection(sql`
         SELECT value ->> 'fileId' AS file_id, value ->> 'contentId' AS content_id,
           value ->> 'score' AS score, value ->> 'firstSequence' AS first_sequence,
           value ->> 'hitCount' AS hit_count
-        FROM json_each(${JSON.stringify(matches)})`),
+        FROM json_each(${JSON.stringify(matches)})`);
+    },
   };
 }

@@ -1,0 +1,39 @@
+/**
+ * A segment is a maximal run of a pattern's alphabet that contains a factor. Every hit lies inside
+ * one. Grep's alphabet has no line feed.
+ */
+
+import { alignToCodePoint } from '../../analysis/characterClasses';
+import type { TextRange } from '../../analysis/TextChunk';
+import type { Pattern } from './compilePattern';
+
+/** Returns the first segment, or the rest of one, from `startOffset` on. */
+export function findSegment(pattern: Pattern, text: string, startOffset: number): TextRange | null {
+  const factorOffset = findFactor(pattern, text, startOffset);
+  if (factorOffset === null) {
+    return null;
+  }
+  const { start, end } = findAlphabetRun(pattern, text, factorOffset);
+  return { start: Math.max(startOffset, start), end };
+}
+
+export function hasSegmentAtStart(pattern: Pattern, text: string): boolean {
+  return findFactor(pattern, text.slice(0, findAlphabetRun(pattern, text, 0).end), 0) !== null;
+}
+
+/** Whether a segment ends at or after `offset`. */
+export function hasSegmentFrom(pattern: Pattern, text: string, offset: number): boolean {
+  const { start } = findAlphabetRun(pattern, text, alignToCodePoint(text, Math.max(offset, 0)));
+  return findFactor(pattern, text, start) !== null;
+}
+
+function findFactor({ factorRegExp }: Pattern, text: string, startOffset: number): number | null {
+  factorRegExp.lastIndex = startOffset;
+  return factorRegExp.exec(text)?.index ?? null;
+}
+
+function findAlphabetRun({ segmentRegExp }: Pattern, text: string, offset: number): TextRange {
+  segmentRegExp.lastIndex = offset;
+  const [textAfter = '', textBefore = ''] = segmentRegExp.exec(text) ?? [];
+  return { start: offset - textBefore.length, end: offset + textAfter.length };
+}
