@@ -8,13 +8,11 @@ import { checkInflatedSize } from '../limits';
 import { isEncryptedOfficeFile } from './isEncryptedOfficeFile';
 import { getPartKey } from './partNames';
 
-const XML_ENCODING_DECLARATION = /^\s*<\?xml[^>]*encoding\s*=\s*["']([\w:.-]+)/;
-
 /** The parts of a ZIP-based document. Part names ignore letter case and percent-encoding. */
 export interface Archive {
   readonly hasPart: (partName: string) => boolean;
   /** Yields nothing for a missing part: office programs open documents with dangling links too. */
-  readonly readPart: (partName: string, declarationPattern?: RegExp) => AsyncIterable<string>;
+  readonly readPart: (partName: string) => AsyncIterable<string>;
 }
 
 /** Creates the extractor of a ZIP-based format. The archive is open while `extractParts` runs. */
@@ -75,14 +73,14 @@ function createArchive(
 
   return {
     hasPart: (partName) => entryIndexes.has(getPartKey(partName)),
-    readPart(partName, declarationPattern = XML_ENCODING_DECLARATION) {
+    readPart(partName) {
       const entryIndex = entryIndexes.get(getPartKey(partName));
       return decodeText(
         (offset, maxLength) =>
           entryIndex === undefined
             ? Promise.resolve(new Uint8Array(0))
             : readBlock(entryIndex, offset, maxLength),
-        { declarationPattern, signal },
+        signal,
       );
     },
   };

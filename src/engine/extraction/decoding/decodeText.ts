@@ -4,12 +4,6 @@ import { yieldIfDue } from '../../scheduling';
 import type * as LegacyDecoding from './createLegacyDecoder';
 import { readSlices, type ByteSlice, type ReadBlock } from './readSlices';
 
-export interface DecodeOptions {
-  /** Captures the encoding label that the format lets a document declare. */
-  readonly declarationPattern?: RegExp;
-  readonly signal?: AbortSignal;
-}
-
 const strictUtf8Decoder = new TextDecoder('utf-8', { fatal: true });
 const utf8Decoder = new TextDecoder('utf-8');
 
@@ -21,7 +15,7 @@ const utf8Decoder = new TextDecoder('utf-8');
  */
 export async function* decodeText(
   readBlock: ReadBlock,
-  { declarationPattern, signal }: DecodeOptions,
+  signal: AbortSignal | undefined,
 ): AsyncIterable<string> {
   let firstSlice: ByteSlice | null = null;
   let decodeSlice: ((slice: ByteSlice) => string) | null = null;
@@ -36,7 +30,7 @@ export async function* decodeText(
     const text = tryDecodeUtf8(slice.bytes);
     // UTF-16 and binary data can be valid UTF-8, but then they hold NUL from the start.
     if (text === null || (slice === firstSlice && text.includes('\0'))) {
-      decodeSlice = loadLegacyDecoding().createLegacyDecoder(firstSlice, slice, declarationPattern);
+      decodeSlice = loadLegacyDecoding().createLegacyDecoder(firstSlice, slice);
       yield decodeSlice(slice);
     } else {
       const isAscii = text.length === slice.bytes.length;

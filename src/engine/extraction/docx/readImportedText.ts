@@ -1,6 +1,6 @@
 import { getExtension } from '../../paths';
 import type { Archive } from '../archive/Archive';
-import { convertHtmlToText, HTML_ENCODING_DECLARATION } from '../html/convertHtmlToText';
+import { convertHtmlToText } from '../html/convertHtmlToText';
 import { checkCharacterCount } from '../limits';
 import { splitText } from '../splitText';
 import { findMhtmlPage } from './findMhtmlPage';
@@ -13,7 +13,7 @@ export async function* readImportedText(archive: Archive, partName: string): Asy
     case 'htm':
     case 'html':
     case 'xhtml':
-      yield* convertHtmlToText(archive.readPart(partName, HTML_ENCODING_DECLARATION), HTML_OPTIONS);
+      yield* convertHtmlToText(archive.readPart(partName), HTML_OPTIONS);
       break;
     case 'mht':
     case 'mhtml': {

@@ -1,7 +1,7 @@
 import { createArchiveExtractor, type Archive } from '../archive/Archive';
 import { getPartKey } from '../archive/partNames';
 import { ExtractionError } from '../ExtractionError';
-import { convertHtmlToText, HTML_ENCODING_DECLARATION } from '../html/convertHtmlToText';
+import { convertHtmlToText } from '../html/convertHtmlToText';
 import { toSections } from '../toSections';
 import { convertXhtmlToText } from './convertXhtmlToText';
 import { parseLooseXml } from './parseLooseXml';
@@ -23,7 +23,7 @@ export const extractEpub = createArchiveExtractor(async function* extractChapter
 
 /** A chapter should be XHTML, but book readers also display one that is only HTML. */
 async function* readChapter(archive: Archive, partName: string): AsyncIterable<string> {
-  const readMarkup = () => archive.readPart(partName, HTML_ENCODING_DECLARATION);
+  const readMarkup = () => archive.readPart(partName);
   const options = { includesTitle: false };
   const text = await convertXhtmlToText(readMarkup(), options);
   yield* text === null ? convertHtmlToText(readMarkup(), options) : [text];

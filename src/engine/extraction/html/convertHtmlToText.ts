@@ -3,10 +3,6 @@ import { Parser } from 'htmlparser2';
 import { createTextBuffer, takeLines } from '../createTextBuffer';
 import { createLayoutHandler, type HtmlOptions } from './createLayoutHandler';
 
-/** Matches an XML declaration and both forms of `<meta>`. */
-export const HTML_ENCODING_DECLARATION =
-  /<(?:\?xml\s[^<>]*encoding|meta\s[^<>]*charset)\s*=\s*["']?([\w:.-]+)/i;
-
 /** The start of an entity that the next slice can continue. */
 const INCOMPLETE_ENTITY = /&[#\w]*$/;
 const MAX_ENTITY_LENGTH = '&CounterClockwiseContourIntegral;'.length;
