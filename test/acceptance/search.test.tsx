@@ -244,6 +244,25 @@ describe('result rows', () => {
     expect(screen.getAllByTestId('highlight')).toHaveLength(1);
   });
 
+  test('Brief mode expands only the first row', async () => {
+    await launchApp({ files: { 'a.txt': 'apple', 'b.txt': 'apple', 'c.txt': 'apple' } });
+    await pressRadio('Brief');
+
+    await searchFor('apple');
+
+    expect(await screen.findAllByRole('button', { name: 'Show excerpts' })).toHaveLength(2);
+  });
+
+  test('the chevron expands a later row to all its snippets', async () => {
+    await launchApp({ files: { ...LONG_FILE, 'apple.txt': 'apple' } });
+    await pressRadio('Brief');
+    await searchFor('apple');
+
+    await pressButton('Show excerpts');
+
+    expect(await screen.findByText('3 more matches')).toBeOnTheScreen();
+  });
+
   test('a scan says why only its name was searched', async () => {
     await launchApp({ files: { 'receipt.pdf': await buildPdf(['']) } });
 

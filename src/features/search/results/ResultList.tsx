@@ -1,5 +1,4 @@
 import { FlashList, type FlashListRef, type ViewToken } from '@shopify/flash-list';
-import { xor } from 'es-toolkit/array';
 import { useCallback, useLayoutEffect, useRef, useState } from 'react';
 
 import type { FileSelection } from '../../../domain/file-operations/createFileSelection';
@@ -35,7 +34,7 @@ export function ResultList({
   const { loadNextPage } = useSearchSession();
   const mode = useSearchState((state) => state.mode);
   const listRef = useRef<FlashListRef<ResultItem>>(null);
-  const [collapsedFileIds, setCollapsedFileIds] = useState<readonly number[]>([]);
+  const [isExpandedByFileId, setIsExpandedByFileId] = useState(new Map<number, boolean>());
 
   // The list holds its first visible key in place. A new view or mode moves every row, so it gets
   // new keys and starts at the top.
@@ -44,10 +43,9 @@ export function ResultList({
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [layoutKey]);
 
-  const toggleRow = useCallback(
-    (fileId: number) => setCollapsedFileIds((fileIds) => xor(fileIds, [fileId])),
-    [],
-  );
+  const setRowExpanded = useCallback((fileId: number, isExpanded: boolean) => {
+    setIsExpandedByFileId((previous) => new Map(previous).set(fileId, isExpanded));
+  }, []);
 
   function reportPage({ viewableItems }: { viewableItems: ViewToken<ResultItem>[] }): void {
     const lastIndex = viewableItems.at(-1)?.index;
@@ -62,15 +60,16 @@ export function ResultList({
       testID="result-list"
       data={items}
       keyExtractor={(item) => `${item.fileId}:${layoutKey}`}
-      renderItem={({ item }) => (
+      renderItem={({ item, index }) => (
         <ResultRow
           item={item}
           resultSet={resultSet}
           mode={mode}
           selection={selection}
           isSelecting={isSelecting}
-          isCollapsed={collapsedFileIds.includes(item.fileId)}
-          onToggleCollapsed={toggleRow}
+          // Only the first row starts expanded, because 20 snippets fill several screens.
+          isExpanded={isExpandedByFileId.get(item.fileId) ?? index === 0}
+          onExpandedChange={setRowExpanded}
         />
       )}
       ListHeaderComponent={

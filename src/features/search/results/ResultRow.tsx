@@ -19,9 +19,9 @@ interface ResultRowProps {
   readonly mode: ResultMode;
   readonly selection: FileSelection;
   readonly isSelecting: boolean;
-  /** Applies to Brief mode, where a row starts expanded. */
-  readonly isCollapsed: boolean;
-  readonly onToggleCollapsed: (fileId: number) => void;
+  /** Applies only in Brief mode. */
+  readonly isExpanded: boolean;
+  readonly onExpandedChange: (fileId: number, isExpanded: boolean) => void;
 }
 
 export const ResultRow = memo(function ResultRow({
@@ -30,15 +30,15 @@ export const ResultRow = memo(function ResultRow({
   mode,
   selection,
   isSelecting,
-  isCollapsed,
-  onToggleCollapsed,
+  isExpanded,
+  onExpandedChange,
 }: ResultRowProps) {
   const styles = useStyles();
   const openViewer = useOpenViewer();
   const isSelected = useIsFileSelected(selection, item.path);
   const hitCount = useHitCount(resultSet, item);
   const isExpandable = mode === 'brief' && item.snippet !== null;
-  const isExpanded = isExpandable && !isCollapsed;
+  const hasSnippetList = isExpandable && isExpanded;
 
   function handlePress(target: { mode: ResultMode; hitIndex?: number }): void {
     if (isSelecting) {
@@ -59,7 +59,7 @@ export const ResultRow = memo(function ResultRow({
       <ResultSummary
         item={item}
         hitCount={hitCount}
-        hasSnippet={!isExpanded}
+        hasSnippet={!hasSnippetList}
         hasEndControl={isSelecting || isExpandable}
         isChecked={isSelecting ? isSelected : undefined}
         onPress={() => handlePress({ mode })}
@@ -71,11 +71,11 @@ export const ResultRow = memo(function ResultRow({
             icon={isExpanded ? ChevronUp : ChevronDown}
             label={isExpanded ? 'Hide excerpts' : 'Show excerpts'}
             color="onSurfaceVariant"
-            onPress={() => onToggleCollapsed(item.fileId)}
+            onPress={() => onExpandedChange(item.fileId, !isExpanded)}
           />
         </View>
       )}
-      {isExpanded && (
+      {hasSnippetList && (
         <SnippetList
           item={item}
           resultSet={resultSet}
