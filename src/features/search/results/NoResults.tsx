@@ -125,10 +125,10 @@ function describeSearchedFiles(
     return undefined;
   }
   // No-break spaces keep the last word from wrapping alone.
-  const ofAllFiles = `of ${formatCount(statistics.scannedCount, 'file')}`.replaceAll(' ', '\u00A0');
+  const ofFiles = `of ${formatCount(statistics.indexedCount, 'file')}`.replaceAll(' ', '\u00A0');
   return statistics.pendingCount > 0
     ? `The text of ${formatCount(statistics.pendingCount, 'file')} hasn’t been read yet, so matches may still appear.`
-    : `We looked in the names and text ${ofAllFiles}.`;
+    : `We looked in every file name and in the text ${ofFiles}.`;
 }
 
 const styles = StyleSheet.create({

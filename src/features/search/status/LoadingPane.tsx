@@ -13,7 +13,7 @@ export function LoadingPane() {
   const { stopSearch } = useSearchSession();
   const scopeResults = useSearchState(getScopeResults);
   const statistics = useIndexStatistics();
-  const fileCount = scopeResults?.counts.totalCount ?? statistics?.scannedCount;
+  const fileCount = scopeResults?.counts.totalCount ?? statistics?.indexedCount;
 
   return (
     <>

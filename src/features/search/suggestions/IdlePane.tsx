@@ -46,7 +46,7 @@ function IndexSummary() {
     return <View style={styles.summary} />;
   }
 
-  const { scannedCount, pendingCount, updatedAtMs } = statistics;
+  const { indexedCount, pendingCount, updatedAtMs } = statistics;
   const isComplete = pendingCount === 0 && updatedAtMs !== null;
   return (
     <View style={styles.summary}>
@@ -57,7 +57,7 @@ function IndexSummary() {
       />
       <AppText color="onSurfaceVariant" style={styles.summaryText}>
         {joinDetails(
-          `${formatCount(scannedCount - pendingCount, 'file')} ready`,
+          indexedCount > 0 ? `${formatCount(indexedCount, 'file')} ready` : 'File names ready',
           isComplete && `updated ${formatDateTime(updatedAtMs, clock.getCurrentTimeMs())}`,
           pendingCount > 0 && `${formatNumber(pendingCount)} still to read`,
         )}
