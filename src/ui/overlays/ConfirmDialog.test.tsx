@@ -1,4 +1,4 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 
 import { ConfirmDialog } from './ConfirmDialog';
 
@@ -26,6 +26,7 @@ test('system Back cancels', async () => {
 
 test('a press on the scrim cancels', async () => {
   const { onCancel } = await renderDialog();
+  await waitFor(() => expect(screen.getByTestId('backdrop')).toBeEnabled());
 
   await fireEvent.press(screen.getByTestId('backdrop'));
 
