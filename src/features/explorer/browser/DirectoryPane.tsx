@@ -85,6 +85,7 @@ function EntryList({
 
   return (
     <FlashList
+      testID="entry-list"
       data={entries}
       keyExtractor={(entry) => entry.path}
       getItemType={(entry) => entry.kind}
