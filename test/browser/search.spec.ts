@@ -74,7 +74,7 @@ test('a new mode starts at the top', async ({ page, launchApp }) => {
 
   await page.getByRole('radio', { name: 'Brief' }).click();
 
-  await expect(page.getByText(/more matches$/)).toHaveCount(0);
+  await expect(page.getByRole('button', { name: 'Hide excerpts' })).toBeInViewport();
   await expect(getResult(page, 'note-001.txt')).toBeInViewport();
 });
 
@@ -87,6 +87,27 @@ test('a new sort starts at the top', async ({ page, launchApp }) => {
 
   await expect(getResult(page, 'note-001.txt')).toBeInViewport();
   await expect(page.getByText('Page 1 of 3')).toBeVisible();
+});
+
+test('a double tap leaves a sheet open', async ({ page, launchApp }) => {
+  await launchApp({ files: FILES, level: 'standard' });
+  await searchFor(page, 'apple');
+
+  await page.getByRole('button', { name: 'Sort' }).dblclick();
+  await page.getByRole('radio', { name: 'Name' }).click();
+
+  await expect(page.getByRole('radio', { name: 'Name' })).toBeChecked();
+});
+
+test('a right-to-left name is left of its extension', async ({ page, launchApp }) => {
+  await launchApp({ files: { 'חוזה.txt': '' } });
+  await searchFor(page, 'חוזה txt');
+  const highlights = page.getByTestId('result').getByTestId('highlight');
+
+  const nameBox = await highlights.getByText('חוזה').boundingBox();
+  const extensionBox = await highlights.getByText('txt').boundingBox();
+
+  expect(nameBox?.x).toBeLessThan(extensionBox?.x ?? NaN);
 });
 
 test('a 5 MB line is shown as clipped snippets', async ({ page, launchApp }) => {

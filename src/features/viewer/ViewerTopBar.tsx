@@ -11,11 +11,20 @@ import { getFileName, getParentPath } from '../../engine/paths';
 import { useFileActions } from '../../state/FileActionsContext';
 import { useRootNavigation } from '../../state/routes';
 import { useVolumes } from '../../state/useVolumes';
-import { FileNameText, IconButton, MenuButton, PathText, TopAppBar } from '../../ui';
+import {
+  FileNameText,
+  IconButton,
+  MenuButton,
+  MIN_TOUCH_TARGET,
+  PathText,
+  TopAppBar,
+} from '../../ui';
 import { formatDirectoryPath, formatSize } from '../../ui/format';
 
 /** In a narrower window Share is in the menu, which leaves room for the file's name. */
 const MIN_WIDTH_FOR_SHARE_BUTTON = 380;
+/** Back and three actions. */
+const BUTTONS_WIDTH = 4 * MIN_TOUCH_TARGET;
 
 interface ViewerTopBarProps {
   readonly path: string;
@@ -29,7 +38,13 @@ export function ViewerTopBar({ path, file }: ViewerTopBarProps) {
   return (
     <TopAppBar
       title={<FileNameText name={getFileName(path)} variant="titleMedium" />}
-      subtitle={<PathText path={directoryLabel} details={file ? formatSize(file.sizeBytes) : ''} />}
+      subtitle={
+        <PathText
+          path={directoryLabel}
+          details={file ? formatSize(file.sizeBytes) : ''}
+          reservedWidth={BUTTONS_WIDTH}
+        />
+      }
       onNavigate={() => navigation.goBack()}
       actions={file && <FileActionButtons file={file} />}
     />

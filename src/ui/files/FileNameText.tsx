@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import type { TextRange } from '../../engine/analysis/TextChunk';
-import { shiftRanges } from '../format';
+import { isRightToLeft, LEFT_TO_RIGHT_MARK, shiftRanges } from '../format';
 import { HighlightedText } from '../text/HighlightedText';
 import type { TextVariant } from '../theme';
 import { findSuffixOffset } from './findSuffixOffset';
@@ -20,11 +20,13 @@ export function FileNameText({ name, highlights = [], variant = 'titleSmall' }: 
   const suffixOffset = findSuffixOffset(name);
 
   if (suffixOffset === null) {
+    // In a right-to-left paragraph, the extension would be left of the name.
+    const prefix = isRightToLeft(name) ? LEFT_TO_RIGHT_MARK : '';
     return (
       <HighlightedText
         {...lineProps}
-        text={name}
-        highlights={highlights}
+        text={prefix + name}
+        highlights={shiftRanges(highlights, prefix.length)}
         ellipsizeMode="middle"
         style={styles.shrinkingText}
       />

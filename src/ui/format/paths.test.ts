@@ -1,5 +1,10 @@
 import type { StorageVolume } from '../../ports/FileSystem';
-import { formatDirectoryPath, formatFullDirectoryPath, shortenPath } from './paths';
+import {
+  addDirectionMarks,
+  formatDirectoryPath,
+  formatFullDirectoryPath,
+  shortenPath,
+} from './paths';
 
 const VOLUMES: StorageVolume[] = [
   { path: '/storage/emulated/0', kind: 'internal', label: 'Shared', totalBytes: 2, freeBytes: 1 },
@@ -14,6 +19,10 @@ test.each([
   { path: '/storage/1A2B3C/Books', expected: '/storage/1A2B3C/Books' },
 ])('$path is shown as "$expected"', ({ path, expected }) => {
   expect(formatDirectoryPath(path, VOLUMES)).toBe(expected);
+});
+
+test('only the right-to-left segments of a path get direction marks', () => {
+  expect(addDirectionMarks('Documents/חוזים/2026')).toBe('Documents/\u200Eחוזים\u200E/2026');
 });
 
 test('a full path names the internal volume', () => {

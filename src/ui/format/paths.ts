@@ -1,5 +1,6 @@
 import { isWithinDirectory } from '../../engine/paths';
 import type { StorageVolume } from '../../ports/FileSystem';
+import { hasRightToLeftText, LEFT_TO_RIGHT_MARK } from './textSegments';
 
 export function formatVolumeName(volume: StorageVolume): string {
   return volume.kind === 'internal' ? 'Internal storage' : volume.label || 'SD card';
@@ -30,6 +31,16 @@ export function formatDirectoryPath(
     return directoryPath.slice(volume.path.length + 1);
   }
   return formatFullDirectoryPath(directoryPath, volumes);
+}
+
+/** Without the marks, adjacent Arabic or Hebrew segments would be drawn in reverse order. */
+export function addDirectionMarks(displayPath: string): string {
+  return displayPath
+    .split('/')
+    .map((segment) =>
+      hasRightToLeftText(segment) ? LEFT_TO_RIGHT_MARK + segment + LEFT_TO_RIGHT_MARK : segment,
+    )
+    .join('/');
 }
 
 /** Replaces leading segments with an ellipsis to fit `maxLength`. The last segment always stays. */

@@ -7,6 +7,9 @@ interface TextSegment {
   readonly highlightIndex: number | null;
 }
 
+/** Invisible. At the start of a text, it makes the paragraph left to right. */
+export const LEFT_TO_RIGHT_MARK = '\u200E';
+
 /** A combining mark, a zero-width joiner or the second half of a surrogate pair. */
 const CONTINUATION_PATTERN = /\p{M}|\u200D|[\uDC00-\uDFFF]/u;
 const LETTER_PATTERN = /\p{L}/u;
