@@ -14,6 +14,8 @@
         height: 100vh;
         margin: 0;
         overflow: hidden;
+        /* As on Android, only text with the `selectable` prop can be selected. */
+        user-select: none;
       }
       #root {
         display: flex;
@@ -48,10 +50,13 @@
           justify-content: center;
           background: light-dark(#d9dae0, #0b0c10);
         }
-        #root {
+        /* Dialogs are outside the root. So are menus, which use the window's coordinates. */
+        #root,
+        body > :not(#root) [aria-modal]:not(:has([role='menu'])) {
           flex: none;
           width: 412px;
           max-height: 915px;
+          margin: auto;
           border-radius: 28px;
           overflow: hidden;
         }

@@ -16,7 +16,8 @@ interface SwipeableRowProps {
 }
 
 /** Follows `swipe` and reveals Delete. `children` must offer deletion to screen readers. */
-export function SwipeableRow({ swipe: { gesture, swipeDistance }, children }: SwipeableRowProps) {
+export function SwipeableRow({ swipe, children }: SwipeableRowProps) {
+  const { gesture, swipeDistance, recordRowWidth } = swipe;
   const styles = useStyles();
   const rowStyle = useAnimatedStyle(() => ({ transform: [{ translateX: -swipeDistance.get() }] }));
   const tintStyle = useAnimatedStyle(() => ({ opacity: swipeDistance.get() > 0 ? 1 : 0 }));
@@ -25,7 +26,7 @@ export function SwipeableRow({ swipe: { gesture, swipeDistance }, children }: Sw
   }));
 
   return (
-    <View>
+    <View onLayout={recordRowWidth}>
       <Animated.View aria-hidden style={[styles.action, actionStyle]}>
         <View style={styles.actionContent}>
           <Icon icon={Trash2} size={iconSizes.medium} color="onError" />

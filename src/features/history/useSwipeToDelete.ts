@@ -1,5 +1,5 @@
 import { useLayoutEffect } from 'react';
-import { useWindowDimensions } from 'react-native';
+import type { LayoutChangeEvent } from 'react-native';
 import { usePanGesture } from 'react-native-gesture-handler';
 import { useSharedValue, withDelay, withSequence, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -19,8 +19,7 @@ export type Swipe = ReturnType<typeof useSwipeToDelete>;
 
 /** `swipeDistance` is how far the row has moved left. It is reset when `itemKey` changes. */
 export function useSwipeToDelete(itemKey: string, onDelete: () => void) {
-  const { width } = useWindowDimensions();
-  const deleteDistance = width * DELETE_WIDTH_FRACTION;
+  const rowWidth = useSharedValue(0);
   const swipeDistance = useSharedValue(0);
 
   // The list reuses a deleted item's row for another item.
@@ -31,6 +30,7 @@ export function useSwipeToDelete(itemKey: string, onDelete: () => void) {
     failOffsetY: [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE],
     onUpdate: ({ translationX }) => {
       'worklet';
+      const deleteDistance = rowWidth.get() * DELETE_WIDTH_FRACTION;
       const wasPastThreshold = swipeDistance.get() > deleteDistance;
       swipeDistance.set(Math.max(0, -translationX));
       const isPastThreshold = swipeDistance.get() > deleteDistance;
@@ -40,18 +40,22 @@ export function useSwipeToDelete(itemKey: string, onDelete: () => void) {
     },
     onDeactivate: ({ canceled }) => {
       'worklet';
-      if (canceled || swipeDistance.get() <= deleteDistance) {
+      if (canceled || swipeDistance.get() <= rowWidth.get() * DELETE_WIDTH_FRACTION) {
         swipeDistance.set(withTiming(0, SLIDE_TIMING));
         return;
       }
       swipeDistance.set(
         withSequence(
-          withTiming(width, SLIDE_TIMING, () => scheduleOnRN(onDelete)),
+          withTiming(rowWidth.get(), SLIDE_TIMING, () => scheduleOnRN(onDelete)),
           withDelay(RESTORE_DELAY_MS, withTiming(0, SLIDE_TIMING)),
         ),
       );
     },
   });
 
-  return { gesture, swipeDistance };
+  function recordRowWidth(event: LayoutChangeEvent): void {
+    rowWidth.set(event.nativeEvent.layout.width);
+  }
+
+  return { gesture, swipeDistance, recordRowWidth };
 }

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { AppText, createThemedStyles, fontFamilies } from '../../../ui';
+import { AppText, createThemedStyles, fontFamilies, getTextAlignment } from '../../../ui';
 import {
   containsOffset,
   type BlockOfKind,
@@ -19,7 +19,6 @@ import { useDocument, useHorizontalScroll } from './contexts';
 import { PinnedView } from './PinnedView';
 import { SpanContent } from './SpanContent';
 import { SpanMarker, TargetMarker, type TargetProps } from './TargetMarker';
-import { getParagraphAlignment } from './textDirection';
 
 export function GridBlock({
   block,
@@ -88,7 +87,7 @@ function GridRowView({ row, columns, columnBounds, target }: GridRowViewProps) {
               style={[
                 styles.cellText,
                 isHeader && styles.headerText,
-                { textAlign: isNumeric ? 'right' : getParagraphAlignment(cell.text) },
+                { textAlign: isNumeric ? 'right' : getTextAlignment(cell.text) },
               ]}
             >
               <SpanContent span={cell} variant="bodyMedium" />

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { AppText, gutters, spacing } from '../../../ui';
+import { AppText, getTextAlignment, gutters, spacing } from '../../../ui';
 import { listOverlappingHits } from '../hits/hitRanges';
 import type { BlockOfKind, TextSpan } from '../layout/DocumentBlock';
 import { removeHiddenCharacters } from '../layout/textSpans';
@@ -9,7 +9,6 @@ import { useDocument, useHits } from './contexts';
 import { PinnedView } from './PinnedView';
 import { SpanContent } from './SpanContent';
 import { SpanMarker, type TargetProps } from './TargetMarker';
-import { getParagraphAlignment } from './textDirection';
 
 /** The text of a sheet that is in no cell: its name, and then its comments, charts and the like. */
 export function NotesBlock({
@@ -41,7 +40,7 @@ export function NotesBlock({
         <AppText
           selectable
           variant="snippet"
-          style={[styles.noteText, { textAlign: getParagraphAlignment(row.text) }]}
+          style={[styles.noteText, { textAlign: getTextAlignment(row.text) }]}
         >
           <SpanContent span={row} variant="snippet" />
         </AppText>

@@ -1,12 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 
-import { AppText, fontFamilies, gutters, spacing, typography } from '../../../ui';
+import { AppText, fontFamilies, getTextAlignment, gutters, spacing, typography } from '../../../ui';
 import type { BlockOfKind } from '../layout/DocumentBlock';
 import { findTitleRow } from '../pages/pageLabels';
 import { useDocument } from './contexts';
 import { SpanContent } from './SpanContent';
 import { SpanMarker, type TargetProps } from './TargetMarker';
-import { getParagraphAlignment } from './textDirection';
 
 /** Keeps lines readable on a tablet or in landscape. */
 const MAX_PROSE_WIDTH = 680;
@@ -32,10 +31,7 @@ export function ProseBlock({
           <AppText
             selectable
             variant="documentBody"
-            style={[
-              { textAlign: getParagraphAlignment(row.text) },
-              row === titleRow && styles.title,
-            ]}
+            style={[{ textAlign: getTextAlignment(row.text) }, row === titleRow && styles.title]}
           >
             <SpanContent span={row} variant="documentBody" />
           </AppText>
