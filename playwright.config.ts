@@ -3,12 +3,15 @@ import { delimiter, join } from 'node:path';
 
 import { defineConfig } from '@playwright/test';
 
+import type { DisplayOptions } from './test/browser/support/appFixture';
+
 const environment: Partial<Record<string, string>> = process.env;
 
 const APP_PORT = environment.APP_PORT ?? '8091';
 const APP_URL = `http://localhost:${APP_PORT}`;
 const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 const SCREENSHOT_DIRECTORY = 'test/screenshots';
+const MAIN_SCREEN_TAG = /@main/;
 
 /** Returns `undefined` to use the browser from `npx playwright install chromium`. */
 function findChromium(): string | undefined {
@@ -18,7 +21,7 @@ function findChromium(): string | undefined {
   return environment.CHROMIUM_PATH ?? candidatePaths.find((path) => existsSync(path));
 }
 
-export default defineConfig({
+export default defineConfig<DisplayOptions>({
   fullyParallel: true,
   forbidOnly: Boolean(environment.CI),
   reporter: 'list',
@@ -40,7 +43,14 @@ export default defineConfig({
     {
       name: 'compact',
       testDir: SCREENSHOT_DIRECTORY,
+      grep: MAIN_SCREEN_TAG,
       use: { viewport: { width: 360, height: 760 } },
+    },
+    {
+      name: 'large-text',
+      testDir: SCREENSHOT_DIRECTORY,
+      grep: MAIN_SCREEN_TAG,
+      use: { fontScale: Number(environment.FONT_SCALE ?? 1.5) },
     },
   ],
   webServer: {

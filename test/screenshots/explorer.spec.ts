@@ -13,7 +13,7 @@ function isDownloadListing({ methodName, args }: RoutedCall): boolean {
   return methodName === 'listDirectories' && String(args[0]).endsWith('/Download');
 }
 
-test('storage root', async ({ page, launchApp }) => {
+test('storage root @main', async ({ page, launchApp }) => {
   await launchApp({ getSettings: ({ resolvePath }) => ({ excludedPaths: [resolvePath('DCIM')] }) });
   await openExplorer(page);
   await expect(page.getByText('Excluded from search')).toBeVisible();
@@ -30,7 +30,7 @@ test('Show in folder', async ({ page, launchApp }) => {
   await captureScreen(page, '09b-explorer-revealed-file');
 });
 
-test('file menu and selection', async ({ page, launchApp }) => {
+test('file menu and selection @main', async ({ page, launchApp }) => {
   await launchApp();
   await openExplorer(page, 'Documents', 'Home');
   await pressButton(page, 'Actions for Furniture list.xlsx');

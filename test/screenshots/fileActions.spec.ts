@@ -29,7 +29,7 @@ function isLetterCopy({ methodName, args }: RoutedCall): boolean {
   return methodName === 'copyFile' && String(args[0]).endsWith('letter.docx');
 }
 
-test('selected results and the delete confirmation', async ({ page, launchApp }) => {
+test('selected results and the delete confirmation @main', async ({ page, launchApp }) => {
   await launchApp();
   await searchFor(page, 'deposit');
   await pressButton(page, 'Select');
@@ -63,7 +63,7 @@ test('stale result', async ({ page, launchApp }) => {
   await captureScreen(page, '11d-stale-result');
 });
 
-test('move with a name conflict', async ({ page, launchApp }) => {
+test('move with a name conflict @main', async ({ page, launchApp }) => {
   await launchApp();
   await selectHomeFiles(page);
   await pressButton(page, 'Move');

@@ -7,7 +7,7 @@ import { openDirectories } from '../browser/support/explorerSteps';
 import { pressButton } from '../browser/support/pageSteps';
 import { captureScreen } from './captureScreen';
 
-test('onboarding and denied access', async ({ page, launchApp }) => {
+test('onboarding and denied access @main', async ({ page, launchApp }) => {
   const device = { isAccessGranted: false, grantsAccessOnRequest: false };
   await launchApp({ isFirstLaunch: true, files: {}, device });
   await expect(page.getByText('Stays on your phone')).toBeVisible();
@@ -18,7 +18,7 @@ test('onboarding and denied access', async ({ page, launchApp }) => {
   await captureScreen(page, '01b-access-denied');
 });
 
-test('index setup', async ({ page, launchApp }) => {
+test('index setup @main', async ({ page, launchApp }) => {
   await launchApp({ isFirstLaunch: true });
   for (const directoryNames of [['DCIM'], ['Download', 'Old backups']]) {
     await pressButton(page, 'Exclude a folder');

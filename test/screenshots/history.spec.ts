@@ -39,7 +39,7 @@ const ENTRIES = [
   }),
 ];
 
-test('history with entries, and during a swipe', async ({ page, launchApp }) => {
+test('history with entries, and during a swipe @main', async ({ page, launchApp }) => {
   await launchApp({
     files: {},
     prepareData: ({ searchHistory }) => searchHistory.restoreEntries(ENTRIES),

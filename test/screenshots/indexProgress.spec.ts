@@ -49,7 +49,7 @@ test('scanning, then cancelled without an index', async ({ page, launchApp }) =>
   await captureScreen(page, '10a-settings-never-built');
 });
 
-test('running, paused and cancelled', async ({ page, launchApp }) => {
+test('running, paused and cancelled @main', async ({ page, launchApp }) => {
   await launchApp(await buildLaunchOptions());
   await startHeldJob(page);
   await captureScreen(page, '02a-progress-running');
@@ -114,7 +114,7 @@ test('failed with revoked access', async ({ page, launchApp }) => {
   await captureScreen(page, '02c-progress-access-revoked');
 });
 
-test('done, then an update without changes', async ({ page, launchApp }) => {
+test('done, then an update without changes @main', async ({ page, launchApp }) => {
   await launchApp({ isFirstLaunch: true });
   await pressButton(page, 'Build index');
   await expect(page.getByText('6 files skipped')).toBeVisible();

@@ -13,7 +13,7 @@ const HISTORY_ENTRIES = [
   buildHistoryEntry('deposit refund ~5'),
 ];
 
-test('idle and typing', async ({ page, launchApp }) => {
+test('idle and typing @main', async ({ page, launchApp }) => {
   await launchApp({
     prepareData: ({ searchHistory }) => searchHistory.restoreEntries(HISTORY_ENTRIES),
   });
@@ -30,7 +30,7 @@ test('idle and typing', async ({ page, launchApp }) => {
   await captureScreen(page, '03b-search-typing-pattern');
 });
 
-test('results in both modes', async ({ page, launchApp }) => {
+test('results in both modes @main', async ({ page, launchApp }) => {
   await launchApp({ level: 'premium' });
   await searchFor(page, 'deposit');
   await expect(page.getByText(/^Page 1 of/)).toBeVisible();
@@ -41,7 +41,7 @@ test('results in both modes', async ({ page, launchApp }) => {
   await captureScreen(page, '03d-results-brief');
 });
 
-test('locked toolbar', async ({ page, launchApp }) => {
+test('locked toolbar @main', async ({ page, launchApp }) => {
   await launchApp();
   await searchFor(page, 'deposit');
   await expect(page.getByRole('button', { name: 'Sort, locked' })).toBeVisible();
@@ -60,7 +60,7 @@ test('grep lines', async ({ page, launchApp }) => {
   await captureScreen(page, '04c-grep-brief');
 });
 
-test('search in results', async ({ page, launchApp }) => {
+test('search in results @main', async ({ page, launchApp }) => {
   await launchApp({ level: 'premium' });
   await searchFor(page, 'deposit');
   await pressButton(page, 'Search in results');
@@ -76,7 +76,7 @@ test('search in results', async ({ page, launchApp }) => {
   await captureScreen(page, '05d-search-in-results-empty');
 });
 
-test('syntax and sort sheets', async ({ page, launchApp }) => {
+test('syntax and sort sheets @main', async ({ page, launchApp }) => {
   await launchApp({ level: 'premium' });
   await searchFor(page, 'deposit');
   await pressButton(page, /^How to search/);
@@ -91,7 +91,7 @@ test('syntax and sort sheets', async ({ page, launchApp }) => {
   await captureScreen(page, '06b-sort-sheet');
 });
 
-test('filter sheet', async ({ page, launchApp }) => {
+test('filter sheet @main', async ({ page, launchApp }) => {
   await launchApp({ level: 'premium' });
   await searchFor(page, 'deposit');
   await pressButton(page, 'Filter');

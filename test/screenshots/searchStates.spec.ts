@@ -11,7 +11,7 @@ import { captureScreen } from './captureScreen';
 
 const PATTERN_TIMEOUT_MS = 5000;
 
-test('no results', async ({ page, launchApp }) => {
+test('no results @main', async ({ page, launchApp }) => {
   await launchApp();
   await searchFor(page, 'warrenty');
   await expect(page.getByText('Did you mean “warranty”?')).toBeVisible();
@@ -67,7 +67,7 @@ test('access revoked', async ({ page, launchApp }) => {
   await captureScreen(page, '05a-search-access-revoked');
 });
 
-test('indexing and new results', async ({ page, launchApp }) => {
+test('indexing and new results @main', async ({ page, launchApp }) => {
   const storage = await launchApp({ level: 'premium', device: { isAccessGranted: false } });
   await searchFor(page, 'deposit');
   await expect(page.getByText(/^Page 1 of/)).toBeVisible();
@@ -145,7 +145,7 @@ test('a page that fails to load', async ({ page, launchApp }) => {
   await captureScreen(page, '11c-results-page-error');
 });
 
-test('long names, other scripts and name-only matches', async ({ page, launchApp }) => {
+test('long names, other scripts and name-only matches @main', async ({ page, launchApp }) => {
   await launchApp({ level: 'premium' });
   await chooseSyntax(page, 'Logical');
   await searchFor(page, 'padlock OR 保証金 OR عمان OR slip OR dawn OR payslips');

@@ -10,7 +10,7 @@ import { matchCalls } from '../browser/support/searchSteps';
 import { CHUNK_INSERT_SQL } from '../support/sqlPatterns';
 import { captureScreen } from './captureScreen';
 
-test('settings, its sheet and its dialogs', async ({ page, launchApp }) => {
+test('settings, its sheet and its dialogs @main', async ({ page, launchApp }) => {
   await launchApp({ getSettings: ({ resolvePath }) => ({ excludedPaths: [resolvePath('DCIM')] }) });
   await openTab(page, 'Settings');
   await expect(page.getByText('Update now')).toBeVisible();
@@ -94,7 +94,7 @@ test('file types', async ({ page, launchApp }) => {
   await captureScreen(page, '13b-file-types');
 });
 
-test('skipped files', async ({ page, launchApp }) => {
+test('skipped files @main', async ({ page, launchApp }) => {
   await launchApp({
     getSettings({ writeFile }) {
       writeFile(

@@ -20,7 +20,7 @@ async function goOffline(page: Page, elapsedDays: number): Promise<void> {
   );
 }
 
-test('upgrade prompts', async ({ page, launchApp }) => {
+test('upgrade prompts @main', async ({ page, launchApp }) => {
   await launchApp();
   await searchFor(page, 'deposit');
 
@@ -34,7 +34,7 @@ test('upgrade prompts', async ({ page, launchApp }) => {
   await captureScreen(page, 'upgrade-prompt-premium');
 });
 
-test('buying a plan', async ({ page, launchApp }) => {
+test('buying a plan @main', async ({ page, launchApp }) => {
   await launchApp({ files, billing: { isResponding: false, purchaseOutcome: 'cancelled' } });
 
   await openSetting(page, /^Subscription/);
@@ -92,7 +92,7 @@ for (const { state, expectedTitle } of [
   });
 }
 
-test('privacy', async ({ page, launchApp }) => {
+test('privacy @main', async ({ page, launchApp }) => {
   await launchApp({ files });
   await searchFor(page, 'deposit');
 

@@ -21,7 +21,7 @@ async function openLease(page: Page): Promise<void> {
   await openResult(page, 'deposit', 'Alder Court lease.pdf');
 }
 
-test('prose, its menu and Brief mode', async ({ page, launchApp }) => {
+test('prose, its menu and Brief mode @main', async ({ page, launchApp }) => {
   await launchApp();
   await openLease(page);
   await pressButton(page, 'Next match');
@@ -38,7 +38,7 @@ test('prose, its menu and Brief mode', async ({ page, launchApp }) => {
   await captureScreen(page, 'viewer-brief');
 });
 
-test('a spreadsheet and its sheet list', async ({ page, launchApp }) => {
+test('a spreadsheet and its sheet list @main', async ({ page, launchApp }) => {
   await launchApp();
   await openResult(page, 'deposit', 'Household budget.xlsx');
   await expectActiveHit(page, '1 of 3');
@@ -72,7 +72,7 @@ test('the page list of a long document', async ({ page, launchApp }) => {
   await captureScreen(page, 'viewer-page-list');
 });
 
-test('the quota is used up', async ({ page, launchApp }) => {
+test('the quota is used up @main', async ({ page, launchApp }) => {
   await launchApp({ prepareData: (runtime) => exhaustViewQuota(runtime) });
   await openLease(page);
   await expect(page.getByText('Excerpts only · 4 matches')).toBeVisible();

@@ -8,19 +8,31 @@ import { startServicesServer } from '../../../dev/server/startServicesServer';
 import { addCleanup, runCleanups } from '../../support/cleanup';
 import { createTestStorage, type TestStorage } from '../../support/createTestStorage';
 import { prepareAppData, type LaunchOptions } from '../../support/prepareAppData';
+import { emulateFontScale } from './emulateFontScale';
 
 /** The simulated phone's time, which keeps dates in screenshots constant. */
 export const CURRENT_TIME_MS = Date.parse('2027-01-08T09:30:00Z');
 
 const SYSTEM_BAR_INSETS = { top: 32, bottom: 20 };
 
+export interface DisplayOptions {
+  /** Android's font size setting, which goes up to 2. */
+  readonly fontScale: number;
+}
+
 interface AppFixtures {
   /** Without `files`, the storage holds the sample documents and an SD card. */
   readonly launchApp: (options?: LaunchOptions) => Promise<TestStorage>;
 }
 
-export const test = baseTest.extend<AppFixtures>({
-  async launchApp({ page, baseURL }, provideFixture) {
+export const test = baseTest.extend<DisplayOptions & AppFixtures>({
+  fontScale: [1, { option: true }],
+
+  async launchApp({ page, baseURL, fontScale }, provideFixture) {
+    if (fontScale !== 1) {
+      await emulateFontScale(page, fontScale);
+    }
+
     const pageErrors: string[] = [];
     page.on('pageerror', (error) => pageErrors.push(error.stack ?? error.message));
     page.on('console', (message) => {
