@@ -1,4 +1,4 @@
-export interface ZipEntry {
+interface ZipEntry {
   readonly name: string;
   /** The size that the archive declares. A malformed entry can inflate to more. */
   readonly inflatedSizeBytes: number;
