@@ -2,7 +2,14 @@ import { resolve } from 'node:path';
 
 import * as v from 'valibot';
 
-import { DEFAULT_TOKEN_GAP, QUERY_SYNTAXES } from '../../src/engine/query/SearchQuery';
+import {
+  DEFAULT_TOKEN_GAP,
+  isPatternSyntax,
+  QUERY_SYNTAXES,
+  type SearchQuery,
+} from '../../src/engine/query/SearchQuery';
+import { AbortError } from '../../src/engine/scheduling';
+import { PATTERN_TIMEOUT_MS } from '../../src/engine/search/regex/compilePatternQuery';
 import { DEFAULT_SORT, EMPTY_FILTER } from '../../src/engine/search/ResultView';
 import type { ResultItem, SearchEngine } from '../../src/engine/search/SearchEngine';
 
@@ -25,10 +32,8 @@ export async function answerSearchRequest(searchEngine: SearchEngine, request: S
     ...EMPTY_FILTER,
     directoryPrefix: directoryPrefix ? resolve(directoryPrefix) : null,
   };
-
-  async function getHitCount({ hitCount, contentId }: ResultItem): Promise<number> {
-    return hitCount ?? (contentId === null ? 0 : searchEngine.countHits(contentId, query));
-  }
+  // The timeout of a pattern covers the whole response.
+  const signal = isPatternSyntax(syntax) ? AbortSignal.timeout(PATTERN_TIMEOUT_MS) : undefined;
 
   const resultSet = await searchEngine.runSearch(query);
   try {
@@ -38,12 +43,34 @@ export async function answerSearchRequest(searchEngine: SearchEngine, request: S
       { sort: DEFAULT_SORT, filter },
       request.resultPageNumber,
     )) {
-      const hitCount = request.includeHitCounts ? await getHitCount(item) : null;
+      const hitCount = request.includeHitCounts
+        ? await getHitCount(searchEngine, item, query, signal)
+        : null;
       items.push({ path: item.path, score: item.score, hitCount, snippet: item.snippet });
     }
+    const lacksHitCount = request.includeHitCounts && items.some((item) => item.hitCount === null);
     const elapsedMs = Number((performance.now() - startTimeMs).toFixed(2));
-    return { totalCount, isPartial: resultSet.isPartial, elapsedMs, items };
+    return { totalCount, isPartial: resultSet.isPartial || lacksHitCount, elapsedMs, items };
   } finally {
     await resultSet.release();
+  }
+}
+
+/** Returns `null` if `signal` aborts the count. */
+async function getHitCount(
+  searchEngine: SearchEngine,
+  { hitCount, contentId }: ResultItem,
+  query: SearchQuery,
+  signal: AbortSignal | undefined,
+): Promise<number | null> {
+  try {
+    return (
+      hitCount ?? (contentId === null ? 0 : await searchEngine.countHits(contentId, query, signal))
+    );
+  } catch (error) {
+    if (error instanceof AbortError) {
+      return null;
+    }
+    throw error;
   }
 }

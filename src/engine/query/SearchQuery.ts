@@ -9,6 +9,10 @@ export const QUERY_SYNTAXES = [
 
 export type QuerySyntax = (typeof QUERY_SYNTAXES)[number];
 
+export function isPatternSyntax(syntax: QuerySyntax): syntax is 'regex' | 'grep' {
+  return syntax === 'regex' || syntax === 'grep';
+}
+
 export const MIN_TOKEN_GAP = 1;
 export const MAX_TOKEN_GAP = 50;
 export const DEFAULT_TOKEN_GAP = 5;

@@ -1,6 +1,6 @@
 import type { Database } from '../../ports/Database';
 import { QueryError } from '../query/QueryError';
-import { MAX_QUERY_LENGTH, type SearchQuery } from '../query/SearchQuery';
+import { isPatternSyntax, MAX_QUERY_LENGTH, type SearchQuery } from '../query/SearchQuery';
 import type { CompiledQuery } from './CompiledQuery';
 import { compilePatternQuery } from './regex/compilePatternQuery';
 import { compileWordQuery } from './words/compileWordQuery';
@@ -28,7 +28,7 @@ function compileQuery(database: Database, query: SearchQuery): CompiledQuery {
   if (text === '') {
     return compileWordQuery(database, { ...query, syntax: 'simple' });
   }
-  return syntax === 'regex' || syntax === 'grep'
+  return isPatternSyntax(syntax)
     ? compilePatternQuery(database, query)
     : compileWordQuery(database, { ...query, syntax });
 }

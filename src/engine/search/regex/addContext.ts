@@ -5,7 +5,7 @@ import { alignToCodePoint } from '../../analysis/characterClasses';
 import type { StoredChunk } from '../../storage/search/readChunks';
 import { evaluateWindows, type MissingContext, type TextWindow } from '../textWindows';
 import type { Pattern } from './compilePattern';
-import { hasSegmentAtStart, hasSegmentFrom } from './segments';
+import { canHitReachOffset, canHitReachStart } from './segments';
 
 /**
  * The code units of the longest match that is found across a cut, 1,000 characters, and of one
@@ -49,11 +49,11 @@ function findMissingContext(
   const lengthAfter = text.length - lengthBefore - chunk.text.length;
   // A factor can continue after a cut inside a line.
   const canReachEnd = () =>
-    !text.endsWith('\n') || hasSegmentFrom(pattern, text, text.length - endMargin);
+    !text.endsWith('\n') || canHitReachOffset(pattern, text, text.length - endMargin);
   if (!isAtDocumentEnd && lengthAfter < CONTEXT_LENGTH && canReachEnd()) {
     return 'following-text';
   }
-  return startOffset > 0 && lengthBefore < CONTEXT_LENGTH && hasSegmentAtStart(pattern, text)
+  return startOffset > 0 && lengthBefore < CONTEXT_LENGTH && canHitReachStart(pattern, text)
     ? 'preceding-text'
     : null;
 }

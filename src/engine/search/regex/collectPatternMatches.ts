@@ -8,19 +8,14 @@ import {
 } from '../../storage/search/patternCandidates';
 import type { FileMatch, ResultWriter } from '../../storage/search/ResultWriter';
 import { NAME_BONUS } from '../../storage/search/selectRankedFiles';
-import { lookUpTerms, type TermLookup } from '../../storage/search/termBlocks';
 import { MAX_CHUNKS_PER_READ } from '../textWindows';
 import type { ChunkWindow } from './addContext';
+import { planScan } from './planScan';
 import { findTextHits, findWindowHits, readNextWindows, type Scan } from './scanChunks';
 import { createWholeWindow } from './scanText';
 
 /** Scales a modification time to less than `NAME_BONUS`, and keeps milliseconds distinct. */
 const SCORE_PER_MS = 1e-14;
-
-/** Each term costs a seek in every index segment. With more terms, scanning the text is faster. */
-const MAX_TERM_COUNT = 300;
-
-const NO_REQUIRED_TERMS: TermLookup = { terms: [], lastContentId: 0 };
 
 interface TextMatch {
   readonly file: CandidateFile;
@@ -30,13 +25,13 @@ interface TextMatch {
 export async function collectPatternMatches(scan: Scan, writer: ResultWriter): Promise<void> {
   const { database, deadline } = scan;
   const nameMatchIds = await collectNameMatches(scan, writer);
-  const requiredTerms = await findRequiredTerms(scan);
+  const { textGlobs, requiredTerms } = await planScan(scan);
   for await (const contents of listContentCandidates(
     database,
     writer.scopeCondition,
     requiredTerms,
   )) {
-    const matches = await findTextMatches(scan, contents);
+    const matches = await findTextMatches(scan, contents, textGlobs);
     await writer.addMatches(
       matches.map(({ file, firstSequence }) => ({
         ...buildFileMatch(file, nameMatchIds.has(file.fileId)),
@@ -49,24 +44,6 @@ export async function collectPatternMatches(scan: Scan, writer: ResultWriter): P
   }
 }
 
-/** Returns terms of which every hit overlaps one, for the contents that the index can narrow. */
-async function findRequiredTerms({ database, pattern, deadline }: Scan): Promise<TermLookup> {
-  if (!pattern.termGlobs) {
-    return NO_REQUIRED_TERMS;
-  }
-  const terms: string[] = [];
-  let lastContentId = Number.MAX_SAFE_INTEGER;
-  for (const termGlob of pattern.termGlobs) {
-    const lookup = await lookUpTerms(database, termGlob, MAX_TERM_COUNT - terms.length);
-    if (!lookup || (await deadline.checkExpired())) {
-      return NO_REQUIRED_TERMS;
-    }
-    terms.push(...lookup.terms);
-    lastContentId = Math.min(lastContentId, lookup.lastContentId);
-  }
-  return { terms, lastContentId };
-}
-
 /** Returns the IDs of the files that it added to `writer`. */
 async function collectNameMatches(scan: Scan, writer: ResultWriter): Promise<Set<number>> {
   const { database, pattern, deadline } = scan;
@@ -74,7 +51,7 @@ async function collectNameMatches(scan: Scan, writer: ResultWriter): Promise<Set
   for await (const files of listNameCandidates(
     database,
     writer.scopeCondition,
-    pattern.textGlobs,
+    pattern.prefilters[0].textGlobs,
   )) {
     if (await deadline.checkExpired()) {
       break;
@@ -93,7 +70,11 @@ async function collectNameMatches(scan: Scan, writer: ResultWriter): Promise<Set
 }
 
 /** Reads a few chunks of many files in each call, and stops reading a file at its first hit. */
-async function findTextMatches(scan: Scan, contents: CandidateContent[]): Promise<TextMatch[]> {
+async function findTextMatches(
+  scan: Scan,
+  contents: CandidateContent[],
+  globs: readonly string[],
+): Promise<TextMatch[]> {
   const matches: TextMatch[] = [];
   for (
     let maxCount = 1;
@@ -103,13 +84,14 @@ async function findTextMatches(scan: Scan, contents: CandidateContent[]): Promis
     const batch = contents.splice(0, MAX_CHUNKS_PER_READ);
     const countPerFile = Math.min(maxCount, Math.floor(MAX_CHUNKS_PER_READ / batch.length));
     const queues = batch.map(({ chunkIds }) => chunkIds);
-    const allWindows = await readNextWindows(scan, queues, countPerFile);
+    const allWindows = await readNextWindows(scan, queues, globs, countPerFile);
     for (const content of batch) {
       const windows = allWindows.filter(({ chunk }) => chunk.contentId === content.contentId);
       const window = await findFirstMatchingWindow(scan, windows);
       if (window) {
         const readIds = windows.slice(windows.indexOf(window)).map(({ chunk }) => chunk.id);
-        scan.knownCandidateIds.set(content.contentId, readIds.concat(content.chunkIds));
+        const chunkIds = readIds.concat(content.chunkIds);
+        scan.knownCandidates.set(content.contentId, { chunkIds, globs });
         matches.push({ file: content, firstSequence: window.chunk.sequence });
       } else if (content.chunkIds.length > 0) {
         // It goes last, so that one large file cannot use up the time of all others.

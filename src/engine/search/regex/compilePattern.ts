@@ -10,6 +10,14 @@ import { convertParseTree } from './convertParseTree';
 import { expandShorthands } from './expandShorthands';
 import { validatePattern } from './validatePattern';
 
+/** Conditions that SQL can test. */
+export interface Prefilter {
+  /** A text that holds a hit matches one of these. */
+  readonly textGlobs: readonly string[];
+  /** A text that holds a hit has a term that matches one of these; `null` if none is required. */
+  readonly termGlobs: readonly string[] | null;
+}
+
 /**
  * A compiled Regex or Grep query. The built-in `RegExp` members only locate the text that is worth
  * matching. They hold no repetition that can backtrack, so their cost is linear.
@@ -17,10 +25,8 @@ import { validatePattern } from './validatePattern';
 export interface Pattern {
   readonly isGrep: boolean;
   readonly program: Program;
-  /** A text that holds a hit matches one of these. */
-  readonly textGlobs: readonly string[];
-  /** A text that holds a hit has a term that matches one of these; `null` if none is required. */
-  readonly termGlobs: readonly string[] | null;
+  /** One for the factors, and one for the second factors if they require terms. A scan uses either. */
+  readonly prefilters: readonly [Prefilter, ...Prefilter[]];
   /** Global. Matches an occurrence of any factor. */
   readonly factorRegExp: RegExp;
   readonly secondFactorRegExp: RegExp;
@@ -40,17 +46,21 @@ export function compilePattern(query: Omit<SearchQuery, 'maxTokenGap'>): Pattern
     isGrep,
   );
   const alphabetClass = formatRegExpClass(alphabet);
+  const secondPrefilter = buildPrefilter(secondFactors);
 
   return {
     isGrep,
     program,
-    textGlobs: buildTextGlobs(factors),
-    termGlobs: buildTermGlobs(factors),
+    prefilters: [buildPrefilter(factors), ...(secondPrefilter.termGlobs ? [secondPrefilter] : [])],
     factorRegExp: new RegExp(formatFactors(factors), 'gu'),
     secondFactorRegExp: new RegExp(formatFactors(secondFactors), 'u'),
     prefixRegExp: new RegExp(formatFactors(prefixes), 'u'),
     segmentRegExp: new RegExp(`(?<=(${alphabetClass}*))${alphabetClass}*`, 'yu'),
   };
+}
+
+function buildPrefilter(factors: readonly Factor[]): Prefilter {
+  return { textGlobs: buildTextGlobs(factors), termGlobs: buildTermGlobs(factors) };
 }
 
 function formatFactors(factors: readonly Factor[]): string {

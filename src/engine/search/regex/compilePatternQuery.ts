@@ -8,7 +8,7 @@ import { readFirstHits, readHits } from './readPatternHits';
 import type { Scan } from './scanChunks';
 import { findNameHits } from './scanText';
 
-const DEFAULT_TIMEOUT_MS = 5000;
+export const PATTERN_TIMEOUT_MS = 5000;
 
 /**
  * Compiles a Regex or Grep query, or throws `QueryError`. The search for files stops after
@@ -18,13 +18,13 @@ const DEFAULT_TIMEOUT_MS = 5000;
 export function compilePatternQuery(
   database: Database,
   query: SearchQuery,
-  timeoutMs = DEFAULT_TIMEOUT_MS,
+  timeoutMs = PATTERN_TIMEOUT_MS,
 ): CompiledQuery {
   const pattern = compilePattern(query);
-  const knownCandidateIds = new Map<number, readonly number[]>();
+  const knownCandidates: Scan['knownCandidates'] = new Map();
 
   function startScan(signal: AbortSignal | undefined, durationMs = timeoutMs): Scan {
-    return { database, pattern, knownCandidateIds, deadline: createDeadline(durationMs, signal) };
+    return { database, pattern, knownCandidates, deadline: createDeadline(durationMs, signal) };
   }
 
   return {

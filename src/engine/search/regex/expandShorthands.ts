@@ -19,16 +19,23 @@ const MEMBERS_BY_SHORTHAND = new Map([
   ],
 ]);
 
+/** Matches a class of only shorthands and ASCII punctuation, such as `[\w.-]`. */
+const CASELESS_CLASS = /^\[(?:\\[wWsSd]|\\?[ -,./:-@^_])*-?\]$/;
+
 /** `source` must be valid. */
 export function expandShorthands(source: string): string {
   return tokenizePattern(source).map(expandToken).join('');
 }
 
+/** The shorthands hold both cases already, and folding them is half of the compile time. */
 function expandToken({ text }: PatternToken): string {
-  if (text.startsWith('[')) {
-    return text.replace(/\\[^]/g, (escape) => MEMBERS_BY_SHORTHAND.get(escape) ?? escape);
+  const classText = MEMBERS_BY_SHORTHAND.has(text) ? `[${text}]` : text;
+  if (!classText.startsWith('[')) {
+    return text;
   }
-  const members = MEMBERS_BY_SHORTHAND.get(text);
-  // These classes hold both cases already, and folding them is most of the compile time.
-  return members === undefined ? text : `(?-i:[${members}])`;
+  const expandedText = classText.replace(
+    /\\[^]/g,
+    (escape) => MEMBERS_BY_SHORTHAND.get(escape) ?? escape,
+  );
+  return CASELESS_CLASS.test(classText) ? `(?-i:${expandedText})` : expandedText;
 }

@@ -170,3 +170,23 @@ test('the vocabulary does not hide a literal that a cut divides', async () => {
 
   expect(result?.hits).toEqual([{ start, end: start + 6 }]);
 });
+
+test.each([
+  { pattern: 'huge\\s+right', hitText: 'huge\nright' },
+  { pattern: 'right\\s+huge', hitText: 'right\nhuge' },
+])(
+  '$pattern matches across a cut when its shorter literal is the rarer one',
+  async ({ pattern, hitText }) => {
+    const start = MAX_CHUNK_LENGTH - 7;
+    const { engine } = await createIndexedEngine({
+      'padding.csv': `${'right'.padEnd(MAX_CHUNK_LENGTH / 2)}\n`.repeat(260),
+      'a.txt': `${'-'.repeat(start)}${hitText}.\n`,
+    });
+
+    const results = await searchPattern(engine.searchEngine, buildPatternQuery(pattern));
+
+    expect(results).toMatchObject([
+      { hits: [{ start, end: start + hitText.length }], snippet: { firstHitIndex: 0 } },
+    ]);
+  },
+);

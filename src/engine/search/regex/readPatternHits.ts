@@ -54,11 +54,13 @@ export async function* readHits(scan: Scan, contentId: number): AsyncGenerator<H
 }
 
 async function* readCandidateWindows(scan: Scan, contentId: number): AsyncGenerator<ChunkWindow> {
-  const queue =
-    scan.knownCandidateIds.get(contentId)?.slice() ??
-    (await listChunkIds(scan.database, contentId));
+  const { chunkIds, globs } = scan.knownCandidates.get(contentId) ?? {
+    chunkIds: await listChunkIds(scan.database, contentId),
+    globs: scan.pattern.prefilters[0].textGlobs,
+  };
+  const queue = [...chunkIds];
   while (queue.length > 0 && !(await scan.deadline.checkExpired())) {
-    yield* await readNextWindows(scan, [queue], MAX_CHUNKS_PER_READ);
+    yield* await readNextWindows(scan, [queue], globs, MAX_CHUNKS_PER_READ);
   }
 }
 

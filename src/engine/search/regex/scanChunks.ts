@@ -12,12 +12,18 @@ import { scanText, type ScanWindow } from './scanText';
 /** The pairs of chunk and glob that one statement tests. */
 const MAX_GLOB_TEST_COUNT = 4096;
 
+/** The chunks to scan are those of `chunkIds` that match one of `globs`. */
+interface Candidates {
+  readonly chunkIds: readonly number[];
+  readonly globs: readonly string[];
+}
+
 export interface Scan {
   readonly database: Database;
   readonly pattern: Pattern;
   readonly deadline: Deadline;
   /** By content ID, the candidates from the first hit on. A content's text never changes. */
-  readonly knownCandidateIds: Map<number, readonly number[]>;
+  readonly knownCandidates: Map<number, Candidates>;
 }
 
 /**
@@ -27,9 +33,9 @@ export interface Scan {
 export async function readNextWindows(
   scan: Scan,
   queues: readonly number[][],
+  globs: readonly string[],
   maxCountPerList: number,
 ): Promise<ChunkWindow[]> {
-  const globs = scan.pattern.textGlobs;
   const idCount = Math.ceil(MAX_GLOB_TEST_COUNT / Math.max(1, globs.length) / queues.length);
   const chunkIdLists = queues.map((queue) => queue.slice(0, idCount));
   const chunks = await readMatchingChunks(scan.database, { chunkIdLists, globs, maxCountPerList });

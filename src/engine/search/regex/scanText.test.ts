@@ -31,6 +31,7 @@ test.each([
 test.each([
   { pattern: 'договор', text: 'ДОГОВОР' },
   { pattern: 'ΟΔΟΣ', text: 'οδος' },
+  { pattern: '[\\sa-z]+', text: 'A B' },
   { pattern: '300k', text: '300\u212a' },
   { pattern: '𐐨', text: '𐐀' },
 ])('$pattern matches $text by default', ({ pattern, text }) => {

@@ -17,14 +17,22 @@ export function findSegment(pattern: Pattern, text: string, startOffset: number)
   return { start: Math.max(startOffset, start), end };
 }
 
-export function hasSegmentAtStart(pattern: Pattern, text: string): boolean {
-  return findFactor(pattern, text.slice(0, findAlphabetRun(pattern, text, 0).end), 0) !== null;
+/** Whether a hit that a prefilter sees in `text` can include its first character. */
+export function canHitReachStart(pattern: Pattern, text: string): boolean {
+  return hasPrefilterFactor(pattern, text.slice(0, findAlphabetRun(pattern, text, 0).end));
 }
 
-/** Whether a segment ends at or after `offset`. */
-export function hasSegmentFrom(pattern: Pattern, text: string, offset: number): boolean {
+/** Whether a hit that a prefilter sees in `text` can end at or after `offset`. */
+export function canHitReachOffset(pattern: Pattern, text: string, offset: number): boolean {
   const { start } = findAlphabetRun(pattern, text, alignToCodePoint(text, Math.max(offset, 0)));
-  return findFactor(pattern, text, start) !== null;
+  return hasPrefilterFactor(pattern, text.slice(start));
+}
+
+function hasPrefilterFactor(pattern: Pattern, text: string): boolean {
+  return (
+    findFactor(pattern, text, 0) !== null ||
+    (pattern.prefilters.length > 1 && pattern.secondFactorRegExp.test(text))
+  );
 }
 
 function findFactor({ factorRegExp }: Pattern, text: string, startOffset: number): number | null {

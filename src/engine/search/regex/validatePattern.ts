@@ -1,7 +1,7 @@
 import { RE2JSSyntaxException } from 're2js';
 
 import { QueryError, type RegexErrorReason } from '../../query/QueryError';
-import { MAX_NESTING_DEPTH, MAX_QUERY_LENGTH } from '../../query/SearchQuery';
+import { MAX_NESTING_DEPTH } from '../../query/SearchQuery';
 import { parseSource } from './compileProgram';
 import { tokenizePattern, type PatternToken } from './tokenizePattern';
 
@@ -32,9 +32,6 @@ const REASONS_BY_DESCRIPTION: Readonly<Record<string, RegexErrorReason>> = {
 
 /** Throws `QueryError` unless `source` is an RE2 pattern within the limits. */
 export function validatePattern(source: string): void {
-  if (source.length > MAX_QUERY_LENGTH) {
-    throw new QueryError('query-too-long', { offset: MAX_QUERY_LENGTH });
-  }
   const tokens = tokenizePattern(source);
   rejectUnsupportedConstructs(source, tokens);
   const unmatchedParenthesis = matchParentheses(tokens);

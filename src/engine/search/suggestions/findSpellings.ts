@@ -1,10 +1,10 @@
 /** Recovers how a term is written, because the index holds `lodz` for `Łódź`. */
 
 import type { Database } from '../../../ports/Database';
-import { getClassAt, getClassBefore } from '../../analysis/characterClasses';
-import { foldCase, foldText, getOriginalRange } from '../../analysis/foldText';
+import { parsePhrase } from '../../query/parsePhrase';
 import { yieldIfDue } from '../../scheduling';
 import { readSampleChunks } from '../../storage/search/vocabulary';
+import { matchText } from '../words/matchLeaves';
 
 const SAMPLE_CHUNK_COUNT = 8;
 
@@ -33,22 +33,10 @@ export async function findSpellings(
   );
 }
 
-function listOccurrences(originalText: string, term: string): string[] {
-  const foldedText = foldText(originalText);
-  const text = foldCase(foldedText.text);
-  const occurrences: string[] = [];
-  for (
-    let start = text.indexOf(term);
-    start >= 0;
-    start = text.indexOf(term, start + term.length)
-  ) {
-    const end = start + term.length;
-    if (getClassBefore(text, start) !== 'word' && getClassAt(text, end) !== 'word') {
-      const range = getOriginalRange(foldedText, { start, end });
-      occurrences.push(originalText.slice(range.start, range.end));
-    }
-  }
-  return occurrences;
+function listOccurrences(text: string, term: string): string[] {
+  const phrase = parsePhrase(term, { caseSensitive: false, isQuoted: true });
+  const hits = phrase ? matchText({ leaves: [phrase], caseSensitive: false }, text).flat() : [];
+  return hits.map(({ start, end }) => text.slice(start, end));
 }
 
 /** Returns the most frequent spelling. It keeps its capitals only if it never occurs without them. */

@@ -2,7 +2,7 @@ import type { Database } from '../../../ports/Database';
 import { getNextOffset, skipClass } from '../../analysis/characterClasses';
 import { foldCase, foldText, getOriginalRange } from '../../analysis/foldText';
 import type { TextRange } from '../../analysis/TextChunk';
-import type { SearchQuery } from '../../query/SearchQuery';
+import { isPatternSyntax, type SearchQuery } from '../../query/SearchQuery';
 import { throwIfAborted } from '../../scheduling';
 import { countTermFiles } from '../../storage/search/vocabulary';
 import type { Suggestion } from '../SearchEngine';
@@ -36,7 +36,7 @@ export async function suggestCorrection(
   countFiles: (query: SearchQuery) => Promise<number>,
   signal?: AbortSignal,
 ): Promise<Suggestion | null> {
-  if (query.syntax === 'regex' || query.syntax === 'grep') {
+  if (isPatternSyntax(query.syntax)) {
     return null;
   }
   const corrections = await findCorrections(database, query, signal);

@@ -9,7 +9,7 @@ import type { ResultWriter } from '../../storage/search/ResultWriter';
 import type { CompiledQuery } from '../CompiledQuery';
 import { createHitCountLookup } from './createHitCountLookup';
 import { mergeHits } from './createHitMerger';
-import { matchName } from './matchLeaves';
+import { matchText } from './matchLeaves';
 import { planQuery, type QueryPlan } from './planQuery';
 import { readFirstWordHits, readWordHits } from './readWordHits';
 import { verifyCandidates } from './verifyCandidates';
@@ -26,7 +26,7 @@ export function compileWordQuery(database: Database, query: WordQuery): Compiled
       return { isPartial: false };
     },
     findNameHits: (name) =>
-      mergeHits([matchName({ leaves: plan.positiveLeaves, caseSensitive }, name)]),
+      mergeHits([matchText({ leaves: plan.positiveLeaves, caseSensitive }, name)]),
     readFirstHits: (locations, signal) => readFirstWordHits(database, plan, locations, signal),
     lookUpHitCount: createHitCountLookup(database, plan),
     readHits: (contentId, signal) => readWordHits(database, plan, contentId, signal),
@@ -46,7 +46,9 @@ async function collectWordMatches(
   const table = await createLeafMatchTable(database, plan, writer.scopeCondition);
   try {
     await table.insertCandidates();
-    let needsVerification = true;
+    let needsVerification = plan.selectors.some(
+      ({ isExact, nameFilter }) => !isExact || !nameFilter.isExact,
+    );
     while (needsVerification) {
       const hadCandidates = await verifyCandidates(database, table, plan, signal);
       needsVerification = hadCandidates && (await table.reinsertReplacedFiles());

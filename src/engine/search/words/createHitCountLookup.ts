@@ -33,5 +33,5 @@ async function readHitCounts(database: Database, query: LeafQuery): Promise<HitC
 }
 
 function areCounted(selectors: readonly LeafSelector[]): boolean {
-  return selectors.length > 0 && selectors.every((selector) => selector.countedTerms !== null);
+  return selectors.length > 0 && selectors.every((selector) => selector.countedTerm !== null);
 }

@@ -26,15 +26,19 @@ export interface LeafMatcher {
 /** For each leaf, its hits in the original text, in order. They can overlap. */
 export type HitsByLeaf = readonly (readonly TextRange[])[];
 
-export function matchName({ leaves, caseSensitive }: LeafMatcher, name: string): HitsByLeaf {
-  const foldedName = foldText(name);
-  const text = caseSensitive ? foldedName.text : foldCase(foldedName.text);
+/** Matches a text that stands alone, such as a file name. */
+export function matchText(
+  { leaves, caseSensitive }: LeafMatcher,
+  originalText: string,
+): HitsByLeaf {
+  const foldedText = foldText(originalText);
+  const text = caseSensitive ? foldedText.text : foldCase(foldedText.text);
   return leaves.map((leaf) => {
     const hits =
       leaf.kind === 'phrase'
         ? findOccurrences(text, leaf, leaf.matchesInsideName)
         : findProximityHits(text, { start: 0, end: text.length }, leaf).hits;
-    return hits.map((hit) => getOriginalRange(foldedName, hit));
+    return hits.map((hit) => getOriginalRange(foldedText, hit));
   });
 }
 

@@ -3,9 +3,6 @@ import type { LeafCondition, LeafQuery, LeafSelector } from '../../storage/searc
 import { buildMatchExpression, canShareToken, findCountedTerm } from './matchExpressions';
 import { buildNameFilter, buildTextFilter } from './prefilters';
 
-/** Sorts after every character of a term. */
-const MAX_CHARACTER = '\u{10ffff}';
-
 export interface QueryPlan extends LeafQuery {
   /** Without duplicates. `selectors` and `condition` refer to them by index. */
   readonly leaves: readonly LeafNode[];
@@ -64,12 +61,11 @@ function buildSelector(leaf: LeafNode, caseSensitive: boolean, isPositive: boole
   const requiresCase = caseSensitive && hasCasedLetters(leaf);
   const expression = buildMatchExpression(leaf);
   const isExact = expression.isExact && !requiresCase;
-  const term = isExact && isPositive ? findCountedTerm(leaf) : null;
   return {
     isPositive,
     matchExpression: expression.text,
     isExact,
-    countedTerms: term && { min: term.text, max: term.text + (term.isPrefix ? MAX_CHARACTER : '') },
+    countedTerm: isExact && isPositive ? findCountedTerm(leaf) : null,
     textFilter: isExact ? null : buildTextFilter(leaf, caseSensitive),
     nameFilter: buildNameFilter(leaf, requiresCase),
   };

@@ -6,7 +6,7 @@ import type {
   LeafMatchTable,
 } from '../../storage/search/createLeafMatchTable';
 import { MAX_CHUNKS_PER_READ } from '../textWindows';
-import { matchName, type LeafMatcher } from './matchLeaves';
+import { matchText, type LeafMatcher } from './matchLeaves';
 import type { QueryPlan } from './planQuery';
 import { hasHits, scanChunks } from './scanChunks';
 
@@ -37,7 +37,7 @@ export async function verifyCandidates(
 
 function verifyNames(matcher: LeafMatcher, candidates: readonly Candidate[]): Confirmation[] {
   return candidates
-    .filter(({ name }) => name !== null && hasHits(matchName(matcher, name)))
+    .filter(({ name }) => name !== null && hasHits(matchText(matcher, name)))
     .map(({ rowId }) => ({ rowId, firstChunkId: null }));
 }
 

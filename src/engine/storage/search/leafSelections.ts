@@ -13,6 +13,7 @@ import {
   uniteSelections,
   type SqlFragment,
 } from './sql';
+import { matchTerm } from './vocabulary';
 
 const SEQUENCE_BITS = embedSql(CHUNK_SEQUENCE_BITS);
 
@@ -20,17 +21,19 @@ const SEQUENCE_BITS = embedSql(CHUNK_SEQUENCE_BITS);
 export const LEAF_MATCH_COLUMNS = embedSql(`file_id, content_id, is_confirmed, matched_name,
   text_length, frequency, hit_count, first_chunk_id, candidate_chunk_ids`);
 
-/** Removes `countedTerms` from the selectors of words with more than `maxInstanceCount`. */
+/** Removes `countedTerm` from the selectors of words with more than `maxInstanceCount`. */
 export async function limitCountedTerms(
   database: Database,
   selectors: readonly LeafSelector[],
   maxInstanceCount: number,
 ): Promise<readonly LeafSelector[]> {
-  const selections = selectors.flatMap((selector, leafIndex) =>
-    selector.countedTerms
-      ? sql`SELECT ${leafIndex} AS leafIndex, sum(cnt) AS instance_count FROM terms
-          WHERE term >= ${selector.countedTerms.min} AND term <= ${selector.countedTerms.max}
-          HAVING instance_count > ${maxInstanceCount}`
+  // A running sum ends the scan of a short prefix's terms at the limit.
+  const selections = selectors.flatMap(({ countedTerm }, leafIndex) =>
+    countedTerm
+      ? sql`SELECT ${leafIndex} AS leafIndex FROM (
+          SELECT sum(cnt) OVER (ROWS UNBOUNDED PRECEDING) AS instance_count
+          FROM terms WHERE ${matchTerm(countedTerm)}
+        ) WHERE instance_count > ${maxInstanceCount} LIMIT 1`
       : [],
   );
   if (selections.length === 0) {
@@ -38,9 +41,7 @@ export async function limitCountedTerms(
   }
   const rows = await selectRows<{ leafIndex: number }>(database, uniteSelections(selections));
   return selectors.map((selector, leafIndex) =>
-    rows.some((row) => row.leafIndex === leafIndex)
-      ? { ...selector, countedTerms: null }
-      : selector,
+    rows.some((row) => row.leafIndex === leafIndex) ? { ...selector, countedTerm: null } : selector,
   );
 }
 
@@ -90,7 +91,7 @@ export async function listCandidateChunkIds(
   return parseChunkIds(row?.chunkIds ?? null);
 }
 
-/** Sums the instances of the selectors' `countedTerms`, by the ID of each searchable content. */
+/** Sums the instances of the selectors' `countedTerm`, by the ID of each searchable content. */
 export async function countTermInstances(
   database: Database,
   selectors: readonly LeafSelector[],
@@ -107,13 +108,13 @@ export async function countTermInstances(
 }
 
 function selectContentFrequencies(selector: LeafSelector): SqlFragment {
-  const { countedTerms, isExact } = selector;
-  if (countedTerms) {
+  const { countedTerm, isExact } = selector;
+  if (countedTerm) {
     return sql`
       SELECT doc >> ${SEQUENCE_BITS} AS content_id, count(*) AS frequency, count(*) AS hit_count,
         min(doc) AS first_chunk_id, NULL AS chunk_ids
       FROM term_instances
-      WHERE term >= ${countedTerms.min} AND term <= ${countedTerms.max} AND col = 'body'
+      WHERE ${matchTerm(countedTerm)} AND col = 'body'
       GROUP BY 1`;
   }
   return sql`

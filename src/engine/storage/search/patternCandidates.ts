@@ -2,6 +2,7 @@
 
 import { range } from 'es-toolkit/math';
 
+import { queryNumber } from '../../../database/queryNumber';
 import type { Database } from '../../../ports/Database';
 import { TOKENLESS_CHUNK_TERM } from '../../analysis/createBoundaryStage';
 import { CHUNK_SEQUENCE_BITS, getChunkId } from '../indexSchema';
@@ -102,6 +103,18 @@ export async function listChunkIds(database: Database, contentId: number): Promi
   return buildChunkIds(contentId, row?.chunkCount ?? 0);
 }
 
+export function countChunksWithTerms(
+  database: Database,
+  terms: readonly string[],
+): Promise<number> {
+  return queryNumber(database, 'SELECT count(*) FROM chunk_index (?)', [formatAnyTerm(terms)]);
+}
+
+/** A term holds no quotation mark. */
+function formatAnyTerm(terms: readonly string[]): string {
+  return `"${[...terms, TOKENLESS_CHUNK_TERM].join('" OR "')}"`;
+}
+
 function buildChunkIds(contentId: number, chunkCount: number): number[] {
   return range(getChunkId(contentId, 0), getChunkId(contentId, chunkCount));
 }
@@ -118,11 +131,9 @@ function listContentIdRanges(database: Database): Promise<ContentIdRange[]> {
  * are a chunk without tokens and one that is cut inside a word.
  */
 function selectChunksWithTerms(terms: readonly string[], ids: ContentIdRange): SqlFragment {
-  // A term holds no quotation mark.
-  const expression = `"${[...terms, TOKENLESS_CHUNK_TERM].join('" OR "')}"`;
   const isInRange = sql`rowid >= ${getChunkId(ids.firstId, 0)} AND rowid < ${getChunkId(ids.lastId + 1, 0)}`;
   return sql`
-    SELECT rowid AS id FROM chunk_index (${expression}) WHERE ${isInRange}
+    SELECT rowid AS id FROM chunk_index (${formatAnyTerm(terms)}) WHERE ${isInRange}
     UNION
     SELECT id FROM chunks INDEXED BY chunks_cut_inside_word
     WHERE folded_characters IS NULL AND ${isInRange}`;

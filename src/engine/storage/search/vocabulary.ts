@@ -6,8 +6,10 @@
 import type { Database } from '../../../ports/Database';
 import { MIN_INSIDE_NAME_LENGTH } from '../../query/parsePhrase';
 import { CHUNK_SEQUENCE_BITS } from '../indexSchema';
+import type { Term } from './LeafSelector';
 import { selectRows, sql, type SqlFragment } from './sql';
 
+/** Sorts after every character of a term. */
 const MAX_CHARACTER = '\u{10ffff}';
 
 export interface TermFileCount {
@@ -32,7 +34,7 @@ export function listTermsByPrefix(
 ): Promise<string[]> {
   return selectTerms(
     database,
-    sql`SELECT term FROM terms WHERE ${matchPrefix(prefix)} ORDER BY doc DESC, term LIMIT ${maxCount}`,
+    sql`SELECT term FROM terms WHERE ${matchTerm({ text: prefix, isPrefix: true })} ORDER BY doc DESC, term LIMIT ${maxCount}`,
   );
 }
 
@@ -49,7 +51,7 @@ export function listSimilarTerms(
     sql`SELECT term, doc FROM json_each(${JSON.stringify(exactTerms)}) CROSS JOIN terms ON term = value
       UNION
       SELECT term, doc FROM terms
-      WHERE ${matchPrefix(prefix)} AND abs(length(term) - length(${word})) <= ${maxDistance}
+      WHERE ${matchTerm({ text: prefix, isPrefix: true })} AND abs(length(term) - length(${word})) <= ${maxDistance}
       AND (SELECT count(*) FROM json_each(${letters}) WHERE NOT instr(term, value)) <= ${maxDistance}
       ORDER BY doc DESC, term LIMIT ${maxCount}`,
   );
@@ -117,8 +119,9 @@ export function readSampleChunks(
   );
 }
 
-function matchPrefix(prefix: string): SqlFragment {
-  return sql`term >= ${prefix} AND term < ${prefix + MAX_CHARACTER}`;
+/** A condition on the column `term` of a vocabulary table. */
+export function matchTerm({ text, isPrefix }: Term): SqlFragment {
+  return isPrefix ? sql`term >= ${text} AND term < ${text + MAX_CHARACTER}` : sql`term = ${text}`;
 }
 
 async function selectTerms(database: Database, statement: SqlFragment): Promise<string[]> {
