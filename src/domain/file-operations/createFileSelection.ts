@@ -71,8 +71,15 @@ export function createFileSelection(): FileSelection {
   };
 }
 
+/** On Hermes `forEach` is several times faster than an iterator. */
 function subtractFiles(files: FilesByPath, excludedFiles: FilesByPath): FileMetadata[] {
-  return Array.from(files.values()).filter((file) => !excludedFiles.has(file.path));
+  const remainingFiles: FileMetadata[] = [];
+  files.forEach((file, path) => {
+    if (!excludedFiles.has(path)) {
+      remainingFiles.push(file);
+    }
+  });
+  return remainingFiles;
 }
 
 function applyToggle(state: FileSelectionState, file: FileMetadata): FileSelectionState {

@@ -20,6 +20,13 @@ test('names are in natural order, whatever their case and accents', async () => 
   expect(await listNames(storage)).toEqual(['apple', 'Ch2', 'ch10', 'Éclair', 'Zebra']);
 });
 
+test('a directory that is sorted in several steps is in natural order too', async () => {
+  const expectedNames = Array.from({ length: 1001 }, (_, fileIndex) => `photo ${fileIndex}`);
+  const storage = createTestStorage(Object.fromEntries(expectedNames.map((name) => [name, ''])));
+
+  expect(await listNames(storage)).toEqual(expectedNames);
+});
+
 test('a symbolic link is omitted', async () => {
   const storage = createTestStorage({ 'a.txt': '' });
   symlinkSync(storage.resolvePath('a.txt'), storage.resolvePath('link.txt'));
