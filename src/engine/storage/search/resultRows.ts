@@ -1,5 +1,7 @@
 /** Reads and maintains one result set's rows in the temporary table `results`. */
 
+import { chunk } from 'es-toolkit/array';
+
 import type { Database } from '../../../ports/Database';
 import type { SkipReason } from '../../extraction/ExtractionError';
 import type { FileMetadata } from '../../FileMetadata';
@@ -17,6 +19,8 @@ import { embedSql, joinConditions, runSql, selectRows, sql, type SqlFragment } f
 export const COPIED_COLUMNS = embedSql(
   'path, name, name_sort_key, extension, file_type, size_bytes, modified_at_ms',
 );
+
+const FILES_PER_QUERY = 2000;
 
 const SORT_COLUMNS: Record<SortKey, string> = {
   relevance: 'score',
@@ -93,16 +97,29 @@ export function readResultPage(
   );
 }
 
-export function listResultFiles(
+/** Ordered by path. Reads in batches, because the phone converts a reply's rows in one step. */
+export async function listResultFiles(
   database: Database,
   resultSetId: number,
   filter: ResultFilter,
 ): Promise<FileMetadata[]> {
-  return selectRows(
+  const [row] = await selectRows<{ fileIdsJson: string }>(
     database,
-    sql`SELECT path, name, size_bytes AS sizeBytes, modified_at_ms AS modifiedAtMs
-      FROM results WHERE result_set_id = ${resultSetId} AND ${formatFilter(filter)} ORDER BY path`,
+    sql`SELECT json_group_array(file_id ORDER BY path) AS fileIdsJson
+      FROM results WHERE result_set_id = ${resultSetId} AND ${formatFilter(filter)}`,
   );
+  const files: FileMetadata[] = [];
+  for (const fileIds of chunk(JSON.parse(row?.fileIdsJson ?? '[]') as number[], FILES_PER_QUERY)) {
+    const batch = await selectRows<FileMetadata>(
+      database,
+      sql`SELECT path, name, size_bytes AS sizeBytes, modified_at_ms AS modifiedAtMs
+        FROM results WHERE result_set_id = ${resultSetId}
+          AND file_id IN (SELECT value FROM json_each(${JSON.stringify(fileIds)}))
+        ORDER BY path`,
+    );
+    files.push(...batch);
+  }
+  return files;
 }
 
 export async function syncResults(database: Database, resultSetId: number): Promise<void> {
