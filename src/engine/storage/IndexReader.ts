@@ -62,8 +62,8 @@ export interface IndexReader {
   /** Lists all files, ordered by path. */
   listFiles(window: RowWindow): Promise<IndexedFile[]>;
 
-  /** Returns the skip reason of each of `paths` that has one. */
-  findSkipReasons(paths: readonly string[]): Promise<ReadonlyMap<string, SkipReason>>;
+  /** Lists the files directly in a directory that have a supported type, but no indexed text. */
+  listNameOnlyPaths(directoryPath: string): Promise<string[]>;
 
   countSkippedFiles(): Promise<Partial<Record<ExtractionFailure, number>>>;
 

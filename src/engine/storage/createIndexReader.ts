@@ -44,13 +44,13 @@ export function createIndexReader(database: Pick<Database, 'queryRows'>): IndexR
     listFiles: ({ limit, offset }) =>
       database.queryRows(`${SELECT_FILES} ORDER BY path LIMIT ? OFFSET ?`, [limit, offset]),
 
-    async findSkipReasons(paths) {
-      const rows = await database.queryRows<{ path: string; skipReason: SkipReason }>(
-        `SELECT path, skip_reason AS skipReason FROM files
-         WHERE path IN ${JSON_LIST} AND skip_reason IS NOT NULL`,
-        [JSON.stringify(paths)],
+    async listNameOnlyPaths(directoryPath) {
+      const rows = await database.queryRows<{ path: string }>(
+        `SELECT path FROM files
+         WHERE directory_id = (SELECT id FROM directories WHERE path = ?) AND skip_reason <> ?`,
+        [directoryPath, 'unsupported type' satisfies SkipReason],
       );
-      return new Map(rows.map((row) => [row.path, row.skipReason]));
+      return rows.map((row) => row.path);
     },
 
     async countSkippedFiles() {

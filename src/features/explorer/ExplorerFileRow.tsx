@@ -8,6 +8,7 @@ import { memo } from 'react';
 
 import type { FileSelection } from '../../domain/file-operations/createFileSelection';
 import type { FileMetadata } from '../../engine/FileMetadata';
+import { getParentPath } from '../../engine/paths';
 import { useFileActions } from '../../state/FileActionsContext';
 import { INDEX_QUERY_SCOPE } from '../../state/queryKeys';
 import { useRuntime } from '../../state/RuntimeContext';
@@ -68,13 +69,14 @@ export const ExplorerFileRow = memo(function ExplorerFileRow({
 
 function useFileDescription({ path, sizeBytes, modifiedAtMs }: FileMetadata): string {
   const { engine, services } = useRuntime();
+  const directoryPath = getParentPath(path);
+  // The rows share one query. Nobody expects text in a photo or a song, so those keep their dates.
   const { data: isNameOnly } = useQuery({
-    queryKey: [INDEX_QUERY_SCOPE, 'isNameOnly', path],
-    async queryFn() {
-      const skipReason = (await engine.indexReader.findSkipReasons([path])).get(path);
-      // Nobody expects text in a photo or a song, so such a file keeps its date.
-      return skipReason !== undefined && skipReason !== 'unsupported type';
-    },
+    queryKey: [INDEX_QUERY_SCOPE, 'nameOnlyPaths', directoryPath],
+    queryFn: () => engine.indexReader.listNameOnlyPaths(directoryPath),
+    select: (nameOnlyPaths) => nameOnlyPaths.includes(path),
+    // Only the name-only rows then render again when the paths arrive.
+    placeholderData: [],
   });
   return joinDetails(
     formatSize(sizeBytes),
