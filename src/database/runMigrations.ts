@@ -1,4 +1,5 @@
 import type { WriteQueue } from './createWriteQueue';
+import { queryNumber } from './queryNumber';
 
 /** The database was written by a newer version of the app. It is left unchanged. */
 export class UnsupportedSchemaError extends Error {
@@ -17,10 +18,9 @@ export async function runMigrations(
   writeQueue: WriteQueue,
   migrations: readonly string[],
 ): Promise<void> {
-  const [row] = await writeQueue.runExclusive((database) =>
-    database.queryRows<{ user_version: number }>('PRAGMA user_version'),
+  const userVersion = await writeQueue.runExclusive((database) =>
+    queryNumber(database, 'PRAGMA user_version'),
   );
-  const userVersion = row?.user_version ?? 0;
   if (userVersion > migrations.length) {
     throw new UnsupportedSchemaError(userVersion, migrations.length);
   }

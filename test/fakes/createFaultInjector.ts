@@ -21,6 +21,8 @@ export function createFaultInjector(faultIndex: number, fault: () => Promise<nev
   return {
     hasInjectedFault: () => callCount > faultIndex,
     overrideFileSystem: (fileSystem: FileSystem): Partial<FileSystem> => ({
+      listVolumes: () => runCall(() => fileSystem.listVolumes()),
+      readBytes: (...readArguments) => runCall(() => fileSystem.readBytes(...readArguments)),
       listDirectories: (paths) => runCall(() => fileSystem.listDirectories(paths)),
       getEntry: (path) => runCall(() => fileSystem.getEntry(path)),
       copyFile: (sourcePath, targetPath) =>

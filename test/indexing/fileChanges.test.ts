@@ -113,6 +113,14 @@ describe('checkFile', () => {
     },
   );
 
+  test('reports a deleted file as missing even if the index cannot be written', async () => {
+    const { storage, indexer, executeOnWriter } = await createIndexedFixture({ 'a.txt': 'x' });
+    rmSync(storage.resolvePath('a.txt'));
+    await executeOnWriter('PRAGMA query_only = ON');
+
+    expect(await indexer.checkFile(storage.resolvePath('a.txt'))).toBe('missing');
+  });
+
   test.each([
     { cause: 'an unmounted volume', arrange: (fixture: Fixture) => fixture.unmountSdCard() },
     { cause: 'revoked access', arrange: (fixture: Fixture) => fixture.setAccess(false) },

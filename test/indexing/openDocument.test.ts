@@ -43,9 +43,12 @@ test('without access a file opens from its stored text', async () => {
   expect(await readText()).toBe('apple');
 });
 
-test('on a full disk a changed file opens from its stored text', async () => {
+test.each([
+  { cause: 'a full disk', pragma: 'max_page_count = 1' },
+  { cause: 'a read-only index', pragma: 'query_only = ON' },
+])('with $cause a changed file opens from its stored text', async ({ pragma }) => {
   const { engine, storage, executeOnWriter } = await createIndexedFixture({ 'a.txt': 'apple' });
-  await executeOnWriter('PRAGMA max_page_count = 1');
+  await executeOnWriter(`PRAGMA ${pragma}`);
 
   const { readText } = await openText(engine, storage.writeFile('a.txt', 'pear '.repeat(50_000)));
 

@@ -20,7 +20,7 @@ import { createTestStorage, type FileTree, type TestStorage } from './createTest
 import { openTestUserData } from './openTestUserData';
 
 interface TestFileOperationsOptions {
-  /** Replaces calls of the file operations. The indexer keeps the real file system. */
+  /** Replaces calls of the file operations and of the indexer, once the files are indexed. */
   readonly overrideFileSystem?: (
     fileSystem: FileSystem,
     storage: TestStorage,
@@ -38,13 +38,16 @@ export async function createTestFileOperations(
   mkdirSync(sdCardPath, { recursive: true });
   mkdirSync(resolvePath('Target'), { recursive: true });
 
+  const fileSystem = { ...services.fileSystem };
   const { indexer, indexReader } = await openTestEngine(storage, {
+    services: { fileSystem },
     settings: { rootPaths: [internalPath, sdCardPath], excludedPaths: [resolvePath('Excluded')] },
   });
   await runJobToCompletion(indexer, 'update');
+  Object.assign(fileSystem, overrideFileSystem?.(services.fileSystem, storage));
   const userData = await openTestUserData(storage);
   const fileOperations = createFileOperations({
-    fileSystem: { ...services.fileSystem, ...overrideFileSystem?.(services.fileSystem, storage) },
+    fileSystem,
     indexer: { ...indexer, ...indexerOverrides },
     userData,
   });

@@ -12,14 +12,17 @@ interface RememberedDecision {
   readonly conflictKind: ConflictKind;
 }
 
-/** Returns a function that calls `resolveConflict` unless a decision for the rest applies. */
+/**
+ * Returns a function that calls `resolveConflict` unless a decision for the rest applies. None
+ * applies after the first attempt, because another app has just written the target.
+ */
 export function createConflictResolver(
   resolveConflict: ResolveConflict,
-): (conflict: NameConflict) => Promise<ConflictResolution> {
+): (conflict: NameConflict, attemptNumber: number) => Promise<ConflictResolution> {
   let rememberedDecision: RememberedDecision | null = null;
 
-  return async (conflict) => {
-    if (rememberedDecision && coversConflict(rememberedDecision, conflict)) {
+  return async (conflict, attemptNumber) => {
+    if (attemptNumber === 1 && rememberedDecision && coversConflict(rememberedDecision, conflict)) {
       return rememberedDecision.resolution;
     }
     const decision = await resolveConflict(conflict);

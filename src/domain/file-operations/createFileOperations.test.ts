@@ -1,10 +1,11 @@
-import { rmSync, statSync } from 'node:fs';
+import { mkdirSync, rmSync, statSync } from 'node:fs';
 
 import {
   createConflictResponder,
   createTestFileOperations,
 } from '../../../test/support/createTestFileOperations';
 import { readFileTree, SD_CARD } from '../../../test/support/readFileTree';
+import { FileOperationError } from '../../ports/FileSystem';
 
 describe.each([
   { volume: 'within a volume', directory: 'Target' },
@@ -100,6 +101,16 @@ test('a directory that has taken the path of a selected file is not moved', asyn
   expect(readFileTree(storage)).toEqual({ 'notes/a.txt': 'apple' });
 });
 
+test('deleting a file whose path a directory has taken removes its entry', async () => {
+  const { storage, deleteFiles, readIndexedTree } = await createTestFileOperations({ notes: 'x' });
+  rmSync(storage.resolvePath('notes'));
+  mkdirSync(storage.resolvePath('notes'));
+
+  await deleteFiles(['notes']);
+
+  expect(await readIndexedTree()).toEqual({});
+});
+
 test('a target directory that disappears during a batch is named as the cause', async () => {
   const { storage, transferFiles } = await createTestFileOperations({ 'a.txt': 'apple' });
 
@@ -141,4 +152,19 @@ test('a failed index write does not turn a completed move into a failure', async
   const result = await transferFiles('move', ['a.txt', 'b.txt'], 'Target');
 
   expect(result).toMatchObject({ completedCount: 2, failures: [], isIndexStale: true });
+});
+
+test('a copy that cannot be read is reported as missing from search', async () => {
+  const { transferFiles } = await createTestFileOperations(
+    { 'a.txt': 'apple' },
+    {
+      overrideFileSystem: () => ({
+        readBytes: (path) => Promise.reject(new FileOperationError('read', 'other', path)),
+      }),
+    },
+  );
+
+  const result = await transferFiles('copy', ['a.txt'], 'Target');
+
+  expect(result).toMatchObject({ completedCount: 1, isIndexStale: true });
 });

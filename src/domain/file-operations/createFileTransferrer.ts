@@ -5,11 +5,11 @@ import type { BatchOptions, FileOutcome } from './Batch';
 import { createConflictResolver } from './createConflictResolver';
 import { getConflictKey } from './fileNames';
 import { hasErrorCode } from './hasErrorCode';
-import type { ConflictKind, ResolveConflict } from './NameConflict';
+import type { ConflictKind, NameConflict, ResolveConflict } from './NameConflict';
 import { openTargetDirectory } from './openTargetDirectory';
 import { copyFile, moveFile } from './transferFile';
 
-/** An attempt fails when another app takes the target's name first. */
+/** An attempt fails when another app creates or changes the target first. */
 const MAX_ATTEMPT_COUNT = 3;
 
 export type TransferKind = 'copy' | 'move';
@@ -53,7 +53,7 @@ export async function createFileTransferrer(
   }
 
   /** Returns `null` if the user skips the file. */
-  async function chooseTarget(file: FileMetadata): Promise<Target | null> {
+  async function chooseTarget(file: FileMetadata, attemptNumber: number): Promise<Target | null> {
     const sourceEntry = await getSourceEntry(fileSystem, file.path);
     const existingEntry = await directory.findConflictingEntry(file.name);
     if (existingEntry === null) {
@@ -63,14 +63,14 @@ export async function createFileTransferrer(
       return null;
     }
     const freeName = await directory.findFreeName(file.name);
-    const resolution = await getResolution({
+    const conflict: NameConflict = {
       kind: getConflictKind(file, existingEntry),
       sourceEntry,
       existingEntry,
       freeName,
       isLastFile: file === files.at(-1),
-    });
-    switch (resolution) {
+    };
+    switch (await getResolution(conflict, attemptNumber)) {
       case 'replace':
         // With the existing spelling, one rename replaces the file on any volume.
         return { name: existingEntry.name, replacedEntry: existingEntry };
@@ -81,8 +81,8 @@ export async function createFileTransferrer(
     }
   }
 
-  async function attemptTransfer(file: FileMetadata): Promise<FileOutcome> {
-    const target = await chooseTarget(file);
+  async function attemptTransfer(file: FileMetadata, attemptNumber: number): Promise<FileOutcome> {
+    const target = await chooseTarget(file, attemptNumber);
     if (target === null) {
       return { kind: 'skipped' };
     }
@@ -100,7 +100,7 @@ export async function createFileTransferrer(
     return outcome;
   }
 
-  return (file) => retryIfNameIsTaken(() => attemptTransfer(file));
+  return (file) => retryIfNameIsTaken((attemptNumber) => attemptTransfer(file, attemptNumber));
 }
 
 /** Rejects with `not-found` if a directory has taken the file's path, since a rename would move it. */
@@ -112,15 +112,17 @@ async function getSourceEntry(fileSystem: FileSystem, path: string): Promise<Dir
   return entry;
 }
 
-async function retryIfNameIsTaken(attempt: () => Promise<FileOutcome>): Promise<FileOutcome> {
+async function retryIfNameIsTaken(
+  runAttempt: (attemptNumber: number) => Promise<FileOutcome>,
+): Promise<FileOutcome> {
   for (let attemptNumber = 1; attemptNumber < MAX_ATTEMPT_COUNT; attemptNumber += 1) {
     try {
-      return await attempt();
+      return await runAttempt(attemptNumber);
     } catch (error) {
       if (!hasErrorCode(error, 'already-exists')) {
         throw error;
       }
     }
   }
-  return attempt();
+  return runAttempt(MAX_ATTEMPT_COUNT);
 }

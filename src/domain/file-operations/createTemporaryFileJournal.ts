@@ -21,7 +21,7 @@ export interface TemporaryFileJournal {
     callback: (temporaryPath: string) => Promise<Result>,
   ): Promise<Result>;
 
-  /** Call it at launch, before any transfer. Never rejects. */
+  /** Call it at launch, before any transfer starts. Never rejects. */
   readonly deleteTemporaryFiles: () => Promise<void>;
 }
 

@@ -1,4 +1,4 @@
-import { appendFileSync, writeFileSync } from 'node:fs';
+import { appendFileSync, rmSync, writeFileSync } from 'node:fs';
 
 import {
   createConflictResponder,
@@ -24,6 +24,48 @@ test('a source that changes during the copy is neither copied nor deleted', asyn
 
   expect(result.failures).toMatchObject([{ reason: 'source-changed' }]);
   expect(readFileTree(storage)).toEqual({ 'a.txt': 'apple pie' });
+});
+
+test.each([
+  { cause: 'is deleted', removedPath: `${SD_CARD}/a.txt`, expectedReason: 'missing' },
+  { cause: 'loses its volume', removedPath: SD_CARD, expectedReason: 'unreachable' },
+])(
+  'a source that $cause during the copy is reported as $expectedReason',
+  async ({ removedPath, expectedReason }) => {
+    const { transferFiles } = await createTestFileOperations(
+      { [`${SD_CARD}/a.txt`]: 'apple' },
+      {
+        overrideFileSystem: (fileSystem, { resolvePath }) => ({
+          async copyFile(sourcePath, targetPath) {
+            await fileSystem.copyFile(sourcePath, targetPath);
+            rmSync(resolvePath(removedPath), { recursive: true });
+          },
+        }),
+      },
+    );
+
+    const result = await transferFiles('move', [`${SD_CARD}/a.txt`], 'Target');
+
+    expect(result.failures).toMatchObject([{ reason: expectedReason }]);
+  },
+);
+
+test('a source that another app deletes after its copy is in place leaves the index', async () => {
+  const { transferFiles, readIndexedTree } = await createTestFileOperations(
+    { 'a.txt': 'apple' },
+    {
+      overrideFileSystem: (fileSystem, { resolvePath }) => ({
+        async renameFile(...renameArguments) {
+          await fileSystem.renameFile(...renameArguments);
+          rmSync(resolvePath('a.txt'));
+        },
+      }),
+    },
+  );
+
+  await transferFiles('move', ['a.txt'], SD_CARD);
+
+  expect(await readIndexedTree()).toEqual({ [`${SD_CARD}/a.txt`]: 'apple' });
 });
 
 test('a source that changes after its copy is in place is not deleted', async () => {

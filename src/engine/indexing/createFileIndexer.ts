@@ -1,4 +1,4 @@
-import { DatabaseError } from '../../ports/Database';
+import { ignoreDatabaseError } from '../../database/ignoreDatabaseError';
 import type { FileMetadata } from '../FileMetadata';
 import { throwIfAborted } from '../scheduling';
 import { createDocumentLoader } from './createDocumentLoader';
@@ -38,21 +38,15 @@ export function createFileIndexer(
   async function verifyFile(path: string): Promise<FileProbe> {
     const probe = await probeFile(context.services, path);
     if (probe.availability === 'missing') {
-      await applyFileChange({ kind: 'deleted', path });
+      // The file is gone even if its entry cannot be deleted.
+      await applyFileChange({ kind: 'deleted', path }).catch(ignoreDatabaseError);
     }
     return probe;
   }
 
   async function refreshDocument(file: FileMetadata, signal?: AbortSignal): Promise<void> {
-    try {
-      if (await refreshEntry(context, file, { signal })) {
-        notifyListeners({ kind: 'modified', path: file.path });
-      }
-    } catch (error) {
-      // On a full disk the stored text still opens.
-      if (!(error instanceof DatabaseError && error.code === 'disk-full')) {
-        throw error;
-      }
+    if (await refreshEntry(context, file, signal)) {
+      notifyListeners({ kind: 'modified', path: file.path });
     }
   }
 
@@ -65,7 +59,8 @@ export function createFileIndexer(
       case 'unreachable':
         return (await documentLoader.loadStoredDocument(path)) ?? { kind: 'unreachable' };
       case 'available':
-        await refreshDocument(probe.file, signal);
+        // If the index cannot be written, as on a full disk, the stored text still opens.
+        await refreshDocument(probe.file, signal).catch(ignoreDatabaseError);
         return (
           (await documentLoader.loadStoredDocument(path)) ??
           documentLoader.loadTemporaryDocument(probe.file, signal)

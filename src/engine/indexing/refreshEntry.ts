@@ -8,12 +8,6 @@ import { extractQueuedFile } from './extractQueuedFile';
 import type { IndexingContext } from './IndexingContext';
 import { isFileInScope } from './indexScope';
 
-interface RefreshOptions {
-  /** The content differs even if the size and the time do not. */
-  readonly isKnownStale?: boolean;
-  readonly signal?: AbortSignal;
-}
-
 /**
  * Brings the entry of one available file up to date without waiting for a job, and returns whether
  * it was stale. Does nothing for a file that is out of scope.
@@ -21,7 +15,7 @@ interface RefreshOptions {
 export async function refreshEntry(
   context: IndexingContext,
   file: FileMetadata,
-  { isKnownStale = false, signal }: RefreshOptions,
+  signal?: AbortSignal,
 ): Promise<boolean> {
   const { isStale, storedFile } = await context.getWriteQueue().runTransaction(async (database) => {
     const settings = context.getSettings();
@@ -29,7 +23,7 @@ export async function refreshEntry(
       return { isStale: false, storedFile: null };
     }
     const oldStoredFile = await findStoredFile(database, file.path);
-    if (!isKnownStale && !isEntryStale(file, oldStoredFile, settings)) {
+    if (!isEntryStale(file, oldStoredFile, settings)) {
       return { isStale: false, storedFile: oldStoredFile };
     }
     await invalidateDirectories(database, [getParentPath(file.path)]);

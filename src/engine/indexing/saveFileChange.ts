@@ -3,7 +3,7 @@ import { FileOperationError } from '../../ports/FileSystem';
 import { findFormat } from '../extraction/formatRegistry';
 import { getFileName, getParentPath } from '../paths';
 import { invalidateDirectories } from '../storage/directoryRows';
-import { deleteFiles, updateFilePath } from '../storage/fileRows';
+import { deleteFiles, findStoredFile, updateFilePath } from '../storage/fileRows';
 import { probeFile } from './fileAvailability';
 import type { FileChange } from './Indexer';
 import type { IndexingContext } from './IndexingContext';
@@ -19,30 +19,39 @@ export async function saveFileChange(context: IndexingContext, change: FileChang
     case 'deleted':
       return writeQueue.runExclusive((database) => deleteFiles(database, [change.path]));
     case 'modified':
-      return refreshPath(context, change.path, { isKnownStale: true });
+      return refreshPath(context, change.path);
     case 'copied':
+      // A replaced file can have the size and the time of the copy.
       await writeQueue.runExclusive((database) => deleteFiles(database, [change.targetPath]));
-      return refreshPath(context, change.targetPath, { isKnownStale: true });
+      return refreshPath(context, change.targetPath);
     case 'moved':
       await writeQueue.runTransaction((database) =>
         moveEntry(database, change, context.getSettings()),
       );
-      return refreshPath(context, change.targetPath, { isKnownStale: false });
+      return refreshPath(context, change.targetPath);
   }
 }
 
-async function refreshPath(
-  context: IndexingContext,
-  path: string,
-  options: { readonly isKnownStale: boolean },
-): Promise<void> {
+/** Retries once, so that a single failed call does not keep a new file out of search. */
+function refreshPath(context: IndexingContext, path: string): Promise<void> {
+  return attemptRefresh(context, path).catch(() => attemptRefresh(context, path));
+}
+
+/** Rejects unless the entry at `path` ends up in agreement with the disk. */
+async function attemptRefresh(context: IndexingContext, path: string): Promise<void> {
+  const writeQueue = context.getWriteQueue();
   const probe = await probeFile(context.services, path);
   switch (probe.availability) {
-    case 'available':
-      await refreshEntry(context, probe.file, options);
+    case 'available': {
+      await refreshEntry(context, probe.file);
+      const entry = await writeQueue.runExclusive((database) => findStoredFile(database, path));
+      if (entry?.isQueued) {
+        throw new FileOperationError('read', 'other', path);
+      }
       return;
+    }
     case 'missing':
-      return context.getWriteQueue().runExclusive((database) => deleteFiles(database, [path]));
+      return writeQueue.runExclusive((database) => deleteFiles(database, [path]));
     case 'unreachable':
       throw new FileOperationError('read', 'other', path);
   }
