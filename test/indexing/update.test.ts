@@ -103,18 +103,33 @@ test('the text of a deleted file leaves the database files', async () => {
   expect(readIndexBytes(storage).includes('confidential')).toBe(false);
 });
 
-test('an unreadable file has status error until an update can read it', async () => {
-  const { hooks, runJob, engine, storage } = await createIndexingFixture({ 'a.txt': 'apple' });
-  const path = storage.resolvePath('a.txt');
-  hooks.beforeRead = () => Promise.reject(new FileOperationError('read', 'other', path));
-  await runJob();
-  const failedEntry = await engine.indexReader.findFile(path);
+describe('a changed file that cannot be read', () => {
+  async function failUpdate() {
+    const fixture = await createIndexedFixture({ 'a.txt': 'apple' });
+    const path = fixture.storage.writeFile('a.txt', 'banana');
+    fixture.hooks.beforeRead = () => Promise.reject(new FileOperationError('read', 'other', path));
+    await fixture.runJob();
+    fixture.hooks.beforeRead = undefined;
+    return { ...fixture, path };
+  }
 
-  hooks.beforeRead = undefined;
-  await runJob();
+  test('has status error and no text', async () => {
+    const { engine, path } = await failUpdate();
 
-  expect(failedEntry).toMatchObject({ status: 'error', skipReason: 'unreadable' });
-  expect(await engine.indexReader.findFile(path)).toMatchObject({ status: 'indexed' });
+    expect(await engine.indexReader.findFile(path)).toMatchObject({
+      status: 'error',
+      skipReason: 'unreadable',
+      contentId: null,
+    });
+  });
+
+  test('is retried by the next update', async () => {
+    const { runJob, searchNames } = await failUpdate();
+
+    await runJob();
+
+    expect(await searchNames('banana')).toEqual(['a.txt']);
+  });
 });
 
 test('a newer extractor reads the files of its format again', async () => {
@@ -144,6 +159,16 @@ describe('no entry is lost', () => {
   test('to a volume that is unmounted between the scan and the extraction', async () => {
     const fixture = await createIndexedFixture({ '../sd-card/a.txt': 'apple' });
     fixture.hooks.beforeRead = fixture.unmountSdCard;
+
+    await fixture.runJob('rebuild');
+
+    expect(await fixture.searchNames('apple')).toEqual(['a.txt']);
+  });
+
+  test('to a volume that is away only while a rebuild reads its file', async () => {
+    const fixture = await createIndexedFixture({ '../sd-card/a.txt': 'apple' });
+    fixture.hooks.beforeRead = (name) =>
+      Promise.reject(new FileOperationError('read', 'not-found', name));
 
     await fixture.runJob('rebuild');
 

@@ -1,5 +1,6 @@
+import type { SkipReason } from '../extraction/ExtractionError';
 import { deferFiles } from '../storage/extractionQueue';
-import { deleteFiles } from '../storage/fileRows';
+import { deleteFiles, findStoredFile } from '../storage/fileRows';
 import type { IndexedFile } from '../storage/IndexReader';
 import type { ExtractionPlan } from './changeDetection';
 import type { BatchWriter } from './createBatchWriter';
@@ -20,9 +21,10 @@ interface QueuedFileTask {
  * available: a missing one loses its entry, and an unreachable one keeps it and is deferred.
  */
 export async function extractQueuedFile(
-  { services, getWriteQueue }: IndexingContext,
+  context: IndexingContext,
   { file, plan, writer, signal }: QueuedFileTask,
 ): Promise<FileAvailability> {
+  const { services, getWriteQueue } = context;
   if (plan.skipReason !== null) {
     await writer.addOutcome({ file, ...plan, contentId: null });
     return 'available';
@@ -30,7 +32,9 @@ export async function extractQueuedFile(
 
   const result = await extractContent(file, services, writer, signal);
   const availability =
-    result.skipReason === null ? 'available' : (await probeFile(services, file.path)).availability;
+    result.skipReason === null
+      ? 'available'
+      : await checkFailedFile(context, file.path, result.skipReason);
   switch (availability) {
     case 'available':
       await writer.addOutcome({ file, ...plan, ...result });
@@ -43,4 +47,23 @@ export async function extractQueuedFile(
       break;
   }
   return availability;
+}
+
+/**
+ * A volume can be back by the time of the probe. So a read error counts as `unreachable` if the
+ * stored text is still that of the file on disk, as during a rebuild.
+ */
+async function checkFailedFile(
+  { services, getWriteQueue }: IndexingContext,
+  path: string,
+  skipReason: SkipReason,
+): Promise<FileAvailability> {
+  const { availability } = await probeFile(services, path);
+  if (availability !== 'available' || skipReason !== 'unreadable') {
+    return availability;
+  }
+  const entry = await getWriteQueue().runExclusive((database) => findStoredFile(database, path));
+  // A change to the file clears `extractorVersion`.
+  const hasCurrentText = entry?.status === 'indexed' && entry.extractorVersion !== null;
+  return hasCurrentText ? 'unreachable' : 'available';
 }
