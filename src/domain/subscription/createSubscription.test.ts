@@ -9,7 +9,7 @@ import { createFakeDevice } from '../../../test/fakes/createFakeDevice';
 import { addCleanup } from '../../../test/support/cleanup';
 import { openTestUserData } from '../../../test/support/openTestUserData';
 import { simulateFullDisk } from '../../../test/support/simulateFullDisk';
-import { BillingError, type StorePurchase } from '../../ports/BillingClient';
+import { BillingError, type BillingClient, type StorePurchase } from '../../ports/BillingClient';
 import type { UserData } from '../../user-data/openUserData';
 import { createSubscription } from './createSubscription';
 
@@ -44,6 +44,19 @@ async function launchSubscription(
     subscription,
     getState: subscription.store.getState,
     returnToApp,
+  };
+}
+
+/** Leaves the next `listPurchases` call unanswered. Returns the function that answers it. */
+function holdNextPurchaseList(billingClient: BillingClient) {
+  let resolveRequest: (purchases: StorePurchase[]) => void = () => undefined;
+  jest
+    .spyOn(billingClient, 'listPurchases')
+    .mockReturnValueOnce(new Promise((resolve) => (resolveRequest = resolve)));
+
+  return async (purchases: StorePurchase[]) => {
+    resolveRequest(purchases);
+    await setImmediate();
   };
 }
 
@@ -98,6 +111,18 @@ describe('verification', () => {
     await returnToApp();
 
     expect(getState().level).toBe('basic');
+  });
+
+  test('a late response does not override the response to a newer request', async () => {
+    const { billingClient, getState, returnToApp } = await launchSubscription();
+    const sendResponse = holdNextPurchaseList(billingClient);
+    await returnToApp();
+    billingClient.store.setState({ purchases: buildPurchases('premium') });
+    await returnToApp();
+
+    await sendResponse([]);
+
+    expect(getState().level).toBe('premium');
   });
 
   test('an empty response received offline does not lower the level', async () => {
@@ -182,6 +207,19 @@ describe('purchase', () => {
     expect(billingClient.store.getState().purchases).toMatchObject([{ productId: 'premium' }]);
   });
 
+  test.each(['pending', 'suspended'] as const)(
+    'a purchase that became %s since the last verification prevents a second one',
+    async (state) => {
+      const { billingClient, subscription } = await launchSubscription();
+      const purchases = buildPurchases('standard', { state });
+      billingClient.store.setState({ purchases });
+
+      await Promise.allSettled([subscription.purchaseLevel('premium')]);
+
+      expect(billingClient.store.getState().purchases).toEqual(purchases);
+    },
+  );
+
   test('a pending level change keeps the old level', async () => {
     const { getState, subscription } = await launchSubscription({
       purchases: buildPurchases('standard'),
@@ -207,15 +245,11 @@ describe('purchase', () => {
 
   test('a late response that predates the purchase does not lower the level', async () => {
     const { billingClient, getState, returnToApp, subscription } = await launchSubscription();
-    let sendResponse: (purchases: StorePurchase[]) => void = () => undefined;
-    jest
-      .spyOn(billingClient, 'listPurchases')
-      .mockReturnValueOnce(new Promise((resolve) => (sendResponse = resolve)));
+    const sendResponse = holdNextPurchaseList(billingClient);
     await returnToApp();
     await subscription.purchaseLevel('premium');
 
-    sendResponse([]);
-    await setImmediate();
+    await sendResponse([]);
 
     expect(getState().level).toBe('premium');
   });

@@ -27,7 +27,9 @@ export function createSubscription(
 ): Subscription {
   const entitlementRecord = createWriteBehindRecord(userData.openRecord(ENTITLEMENT_RECORD));
   let purchases: readonly StorePurchase[] = [];
-  let completedPurchaseCount = 0;
+  // Responses can arrive out of order, so each request has a number and only a newer one applies.
+  let requestCount = 0;
+  let appliedRequestNumber = 0;
   let gracePeriodTimer: ReturnType<typeof setTimeout> | undefined;
   let isDisposed = false;
   const store = createStore(computeState);
@@ -66,7 +68,14 @@ export function createSubscription(
     }
   }
 
-  async function applyPurchases(verifiedPurchases: readonly StorePurchase[]): Promise<void> {
+  async function applyPurchases(
+    verifiedPurchases: readonly StorePurchase[],
+    requestNumber: number,
+  ): Promise<void> {
+    if (requestNumber < appliedRequestNumber) {
+      return;
+    }
+    appliedRequestNumber = requestNumber;
     purchases = verifiedPurchases;
     entitlementRecord.setValue({
       level: findHighestLevel(purchases, 'purchased') ?? 'basic',
@@ -84,28 +93,30 @@ export function createSubscription(
 
   async function verifyPurchases(): Promise<void> {
     await assertOnline();
-    const purchaseCountAtRequest = completedPurchaseCount;
+    const requestNumber = ++requestCount;
     const listedPurchases = await billingClient.listPurchases();
     await assertOnline();
-    // Closing the purchase dialog is a return to the app, whose list can predate the purchase.
-    if (completedPurchaseCount === purchaseCountAtRequest) {
-      await applyPurchases(listedPurchases);
-    }
+    await applyPurchases(listedPurchases, requestNumber);
   }
 
   async function purchaseLevel(level: SubscriptionLevel): Promise<void> {
     // With a stale list, the user could end up paying for two subscriptions.
     await verifyPurchases();
-    const { purchasedLevel } = store.getState();
+    const { purchasedLevel, pendingLevel, suspendedLevel } = store.getState();
     if (purchasedLevel === level) {
       throw new BillingError('already-owned');
+    }
+    // Either purchase can become active later, beside the new one.
+    if (pendingLevel || suspendedLevel) {
+      throw new BillingError('other');
     }
 
     const replacedPurchase = purchasedLevel && findPurchase(purchases, purchasedLevel, 'purchased');
     const purchase = await billingClient.purchaseProduct(PRODUCT_IDS[level], replacedPurchase);
-    completedPurchaseCount += 1;
     // The old subscription continues until the new one is paid.
-    await applyPurchases(purchase.state === 'purchased' ? [purchase] : [...purchases, purchase]);
+    const newPurchases = purchase.state === 'purchased' ? [purchase] : [...purchases, purchase];
+    // Numbered last, because a list that was requested during the dialog can predate the purchase.
+    await applyPurchases(newPurchases, ++requestCount);
   }
 
   async function fetchProducts(): Promise<ProductsByLevel> {

@@ -22,3 +22,9 @@ test.each([
     expect(resolveEntitlementLevel(ENTITLEMENT, Date.parse(currentTime))).toBe(expectedLevel);
   },
 );
+
+test('a verification time beyond the range of dates grants nothing', () => {
+  const entitlement = { level: 'premium', verifiedAtMs: Number.MAX_SAFE_INTEGER } as const;
+
+  expect(resolveEntitlementLevel(entitlement, Date.parse('2030-03-01T12:00:00Z'))).toBe('basic');
+});

@@ -16,8 +16,7 @@ export function resolveEntitlementLevel(
   entitlement: Entitlement,
   currentTimeMs: number,
 ): SubscriptionLevel {
-  const isExpired = currentTimeMs > getGracePeriodEndMs(entitlement);
-  const isClockSetBack =
-    dayjs(entitlement.verifiedAtMs).diff(currentTimeMs, 'hour', true) > CLOCK_TOLERANCE_HOURS;
-  return isExpired || isClockSetBack ? 'basic' : entitlement.level;
+  const startMs = dayjs(entitlement.verifiedAtMs).subtract(CLOCK_TOLERANCE_HOURS, 'hour').valueOf();
+  const isValid = startMs <= currentTimeMs && currentTimeMs <= getGracePeriodEndMs(entitlement);
+  return isValid ? entitlement.level : 'basic';
 }
