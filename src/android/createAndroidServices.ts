@@ -19,7 +19,10 @@ export function createAndroidServices(): Services {
   const fileAccess = requireNativeModule<FileAccessModule>('FileAccess');
 
   return {
-    appLifecycle: { addListener: addLifecycleListener },
+    appLifecycle: {
+      isForeground: () => AppState.currentState === 'active',
+      addListener: addLifecycleListener,
+    },
     appVersion: Constants.expoConfig?.version ?? '',
     backButton: { addHandler: addBackButtonHandler },
     billingClient: createAndroidBillingClient(),

@@ -34,10 +34,10 @@ export function OnboardingNavigator() {
 }
 
 export function MainNavigator() {
-  const needsSetup = useStore(
-    useRuntime().indexManager.store,
-    (state) => !state.isSetupComplete && !state.hasIndex,
-  );
+  const { indexManager, storageAccess } = useRuntime();
+  const isSetupComplete = useStore(indexManager.store, (state) => state.isSetupComplete);
+  const isAccessGranted = useStore(storageAccess.store, (state) => state.isGranted);
+  const needsSetup = isAccessGranted && !isSetupComplete;
 
   return (
     <Stack.Navigator

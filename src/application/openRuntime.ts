@@ -1,5 +1,8 @@
 import { createStorageAccess } from '../domain/access/createStorageAccess';
-import { createCrashReporting } from '../domain/crash-reporting/createCrashReporting';
+import {
+  createCrashReporting,
+  installLaunchErrorHandlers,
+} from '../domain/crash-reporting/createCrashReporting';
 import { createFileOperations } from '../domain/file-operations/createFileOperations';
 import { createIndexManager } from '../domain/indexing/createIndexManager';
 import { createSubscription } from '../domain/subscription/createSubscription';
@@ -11,7 +14,10 @@ import { createSearchHistory } from '../user-data/createSearchHistory';
 import { openUserData } from '../user-data/openUserData';
 import { createCleanupStack, type CleanupStack } from './createCleanupStack';
 
-/** Does not wait for the store. If it rejects, nothing stays open, so the caller can retry. */
+/**
+ * Waits for neither Google Play nor a file on shared storage. If it rejects, nothing stays open, so
+ * the caller can retry.
+ */
 export async function openRuntime(services: Services): Promise<Runtime> {
   const cleanupStack = createCleanupStack();
   try {
@@ -27,6 +33,8 @@ async function createRuntime(
   { addCleanup, runCleanups }: CleanupStack,
 ): Promise<Runtime> {
   const { clock, crashReporter, databaseProvider, fileSystem } = services;
+
+  installLaunchErrorHandlers(crashReporter);
 
   const userData = await openUserData(databaseProvider);
   addCleanup(() => userData.close());
@@ -54,7 +62,7 @@ async function createRuntime(
   addCleanup(() => storageAccess.dispose());
 
   const fileOperations = createFileOperations({ fileSystem, indexer, userData });
-  await fileOperations.deleteTemporaryFiles();
+  void fileOperations.deleteTemporaryFiles();
 
   const indexManager = await createIndexManager({ engine, userData, storageAccess, services });
   addCleanup(() => indexManager.dispose());

@@ -50,6 +50,7 @@ export function createFakeDevice(initialState: Partial<FakeDeviceState> = {}): F
     store,
     services: {
       appLifecycle: {
+        isForeground: () => store.getState().isForeground,
         addListener: (listener) =>
           store.subscribe((state, previousState) => {
             if (state.isForeground !== previousState.isForeground) {

@@ -16,7 +16,7 @@ export interface StorageAccess {
   /** Opens the system settings page. */
   requestAccess(): Promise<void>;
 
-  /** Asks the system now, and updates `store`. */
+  /** Asks the system now, and updates `store`. A failed check keeps the last result. */
   checkAccess(): Promise<boolean>;
 
   dispose(): void;
@@ -30,7 +30,7 @@ export async function createStorageAccess({
   let isRequested = false;
 
   async function checkAccess(): Promise<boolean> {
-    const isGranted = await storagePermission.isGranted();
+    const isGranted = await storagePermission.isGranted().catch(() => store.getState().isGranted);
     store.setState({ isGranted, isDenied: isRequested && !isGranted });
     return isGranted;
   }

@@ -99,6 +99,18 @@ test('opting in deletes the stored crashes before collection starts', async () =
   ]);
 });
 
+test('process death before the stored crashes are deleted leaves collection off', async () => {
+  const storage = createTestStorage();
+  const firstLaunch = await launchCrashReporting(storage);
+  const unsettledCall = new Promise<void>(() => undefined);
+  jest.spyOn(firstLaunch.crashReporter, 'deleteUnsentReports').mockReturnValue(unsettledCall);
+  void firstLaunch.crashReporting.setOptIn(true);
+
+  const { crashReporter } = await launchCrashReporting(storage);
+
+  expect(crashReporter.calls).toEqual([{ method: 'setCollectionEnabled', isEnabled: false }]);
+});
+
 test('after opting out, nothing more is recorded', async () => {
   const { crashReporter, crashReporting } = await launchCrashReporting();
   await crashReporting.setOptIn(true);

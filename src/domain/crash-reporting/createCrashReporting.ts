@@ -29,6 +29,17 @@ interface CrashReportingOptions {
   readonly userData: UserData;
 }
 
+/**
+ * Protects the launch, until `createCrashReporting` knows the opt-in. The native SDK remembers it
+ * from an earlier launch, and would upload the message of a fatal error.
+ */
+export function installLaunchErrorHandlers(crashReporter: CrashReporter): void {
+  crashReporter.setUncaughtErrorHandlers({
+    recordError: () => undefined,
+    sanitizeFatalError: sanitizeError,
+  });
+}
+
 export function createCrashReporting({
   crashReporter,
   jobStore,
@@ -52,11 +63,11 @@ export function createCrashReporting({
   }
 
   async function setOptIn(isOptedIn: boolean): Promise<void> {
-    await optInRecord.updateValue(() => isOptedIn);
     if (isOptedIn) {
       // Native crashes are stored while collection is off, and would be uploaded once it is on.
       await crashReporter.deleteUnsentReports();
     }
+    await optInRecord.updateValue(() => isOptedIn);
     applyOptIn();
   }
 

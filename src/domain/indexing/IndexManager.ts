@@ -4,7 +4,7 @@ import type { ReadonlyStore } from '../../engine/ReadonlyStore';
 
 export interface IndexManagerState {
   readonly settings: IndexSettings;
-  /** The user has pressed Build index at least once. */
+  /** The user has pressed Build index at least once, and the settings are intact. */
   readonly isSetupComplete: boolean;
   /** The index holds a file, or a job has completed. */
   readonly hasIndex: boolean;

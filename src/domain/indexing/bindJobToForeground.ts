@@ -10,11 +10,10 @@ export function bindJobToForeground(
   indexer: Indexer,
   { appLifecycle, wakeLock }: Pick<Services, 'appLifecycle' | 'wakeLock'>,
 ): () => void {
-  let isInForeground = true;
   let resumesOnReturn = false;
 
   function pauseInBackground(): void {
-    if (!isInForeground && isJobRunning(indexer.jobStore.getState())) {
+    if (!appLifecycle.isForeground() && isJobRunning(indexer.jobStore.getState())) {
       resumesOnReturn = true;
       indexer.pauseJob();
     }
@@ -26,7 +25,6 @@ export function bindJobToForeground(
   }
 
   const removeLifecycleListener = appLifecycle.addListener((isForeground) => {
-    isInForeground = isForeground;
     pauseInBackground();
     if (isForeground && resumesOnReturn) {
       resumesOnReturn = false;

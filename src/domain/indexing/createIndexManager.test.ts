@@ -81,22 +81,54 @@ test('a later launch updates the index', async () => {
   expect(await searchNames(engine, 'pear')).toEqual(['c.txt']);
 });
 
-test('a launch without access keeps the index, and updates it once access is granted', async () => {
-  const launch = await launchManager(await createIndexedStorage(), { isAccessGranted: false });
-  await launch.manager.startJob('update');
-  expect(launch.getJobState()).toBe('idle');
-  expect(launch.manager.store.getState().hasIndex).toBe(true);
+test('a launch in the background pauses its update', async () => {
+  const { getJobState } = await launchManager(await createIndexedStorage(), {
+    isForeground: false,
+  });
 
-  await launch.device.services.storagePermission.openSettings();
-
-  expect(await launch.waitForJob('done')).toMatchObject({ scannedCount: 2 });
+  expect(getJobState()).toBe('paused');
 });
 
-test('leaving the app pauses the job, and returning resumes it', async () => {
-  const { device, getJobState, waitForJob } = await launchAndStartJob();
+describe('a launch without access', () => {
+  async function launchWithoutAccess() {
+    return launchManager(await createIndexedStorage(), { isAccessGranted: false });
+  }
+
+  test('keeps the index', async () => {
+    const { manager } = await launchWithoutAccess();
+
+    expect(manager.store.getState().hasIndex).toBe(true);
+  });
+
+  test('refuses to start a job', async () => {
+    const { manager, getJobState } = await launchWithoutAccess();
+
+    await manager.startJob('update');
+
+    expect(getJobState()).toBe('idle');
+  });
+
+  test('updates the index once access is granted', async () => {
+    const { device, waitForJob } = await launchWithoutAccess();
+
+    await device.services.storagePermission.openSettings();
+
+    expect(await waitForJob('done')).toMatchObject({ scannedCount: 2 });
+  });
+});
+
+test('leaving the app pauses the job', async () => {
+  const { device, getJobState } = await launchAndStartJob();
 
   device.store.setState({ isForeground: false });
+
   expect(getJobState()).toBe('paused');
+});
+
+test('returning to the app resumes the job that leaving it paused', async () => {
+  const { device, waitForJob } = await launchAndStartJob();
+  device.store.setState({ isForeground: false });
+
   device.store.setState({ isForeground: true });
 
   expect(await waitForJob('done')).toMatchObject({ indexedCount: 2 });
@@ -174,6 +206,30 @@ test('invalid settings are rejected and change nothing', async () => {
   await expect(manager.updateSettings(() => ({ maxFileSizeMb: 0 }))).rejects.toThrow();
 
   expect(manager.store.getState().settings.maxFileSizeMb).toBe(10);
+});
+
+describe('a launch that finds invalid settings', () => {
+  async function launchWithInvalidSettings() {
+    const storage = await createIndexedStorage();
+    const database = await storage.services.databaseProvider.openDatabase('user-data', 'writer');
+    await database.executeScript("UPDATE records SET json = '{}' WHERE key = 'indexSettings'");
+    await database.close();
+    return launchManager(storage);
+  }
+
+  test('starts no job on the defaults, which lack the exclusions', async () => {
+    const { getJobState } = await launchWithInvalidSettings();
+
+    expect(getJobState()).toBe('idle');
+  });
+
+  test('uses the defaults for a job that the user starts', async () => {
+    const { manager, waitForJob } = await launchWithInvalidSettings();
+
+    await manager.startJob('update');
+
+    expect(await waitForJob('done')).toMatchObject({ scannedCount: 2 });
+  });
 });
 
 describe('a corrupt index', () => {

@@ -1,9 +1,13 @@
 import { createStore } from 'zustand/vanilla';
 
+import { ignoreDatabaseError } from '../../database/ignoreDatabaseError';
 import type { Engine } from '../../engine/Engine';
 import { isJobRunning, type IndexJob, type IndexJobKind } from '../../engine/indexing/IndexJob';
-import { createDefaultIndexSettings } from '../../engine/indexing/IndexSettings';
-import { DatabaseError } from '../../ports/Database';
+import {
+  createDefaultIndexSettings,
+  type IndexSettings,
+} from '../../engine/indexing/IndexSettings';
+import type { FileSystem } from '../../ports/FileSystem';
 import type { Services } from '../../ports/Services';
 import { INDEXING_STATUS_RECORD, type IndexingStatus } from '../../user-data/indexingStatusRecord';
 import { INDEX_SETTINGS_RECORD } from '../../user-data/indexSettingsRecord';
@@ -31,13 +35,14 @@ export async function createIndexManager({
 }: IndexManagerDependencies): Promise<IndexManager> {
   const settingsRecord = userData.openRecord(INDEX_SETTINGS_RECORD);
   const statusRecord = userData.openRecord(INDEXING_STATUS_RECORD);
-  const volumes = await services.fileSystem.listVolumes();
-  const defaultSettings = createDefaultIndexSettings(
-    volumes.filter((volume) => volume.kind === 'internal').map((volume) => volume.path),
-  );
+  const savedSettings = settingsRecord.store.getState();
+  const savedStatus = statusRecord.store.getState();
+  const initialSettings = savedSettings ?? (await loadDefaultSettings(services.fileSystem));
   const store = createStore<IndexManagerState>(() => ({
-    ...statusRecord.store.getState(),
-    settings: settingsRecord.store.getState() ?? defaultSettings,
+    ...savedStatus,
+    // Lost settings need a new setup: the defaults would read the directories that were excluded.
+    isSetupComplete: savedStatus.isSetupComplete && savedSettings !== null,
+    settings: initialSettings,
     hasIndex: false,
     isJobStartedByUser: false,
   }));
@@ -51,15 +56,21 @@ export async function createIndexManager({
   }
 
   async function saveSettings(update: SettingsUpdate): Promise<void> {
-    await settingsRecord.updateValue((savedSettings) => {
-      const settings = savedSettings ?? defaultSettings;
+    await settingsRecord.updateValue((currentSettings) => {
+      const settings = currentSettings ?? initialSettings;
       return { ...settings, ...update(settings) };
     });
-    store.setState({ settings: settingsRecord.store.getState() ?? defaultSettings });
+    store.setState({ settings: settingsRecord.store.getState() ?? initialSettings });
   }
 
   function applySavedSettings(): Promise<void> {
     return indexer.applySettings(store.getState().settings);
+  }
+
+  async function saveSetup(settings: IndexSettings): Promise<void> {
+    await saveSettings(() => settings);
+    await applySavedSettings();
+    await saveStatus({ isSetupComplete: true });
   }
 
   async function refreshHasIndex(): Promise<void> {
@@ -83,7 +94,10 @@ export async function createIndexManager({
     if (!(await storageAccess.checkAccess())) {
       return;
     }
-    await saveStatus({ isSetupComplete: true, isStoppedByUser: false });
+    if (!store.getState().isSetupComplete) {
+      await saveSetup(store.getState().settings);
+    }
+    await saveStatus({ isStoppedByUser: false });
     store.setState({ isJobStartedByUser: true });
     if (kind === 'rebuild') {
       indexer.cancelJob();
@@ -126,7 +140,10 @@ export async function createIndexManager({
     }
   }
 
-  await applySavedSettings().catch(ignoreDatabaseError);
+  // A full disk is reported by the next job, and corruption through `resetCountStore`.
+  if (savedSettings) {
+    await applySavedSettings().catch(ignoreDatabaseError);
+  }
   await refreshHasIndex().catch(ignoreDatabaseError);
 
   const removeListeners = [
@@ -148,9 +165,7 @@ export async function createIndexManager({
   return {
     store,
     async completeSetup(settings) {
-      await saveSettings(() => settings);
-      await applySavedSettings();
-      await saveStatus({ isSetupComplete: true });
+      await saveSetup(settings);
       await startJob('update');
     },
     async updateSettings(update) {
@@ -166,9 +181,9 @@ export async function createIndexManager({
   };
 }
 
-/** A full disk is reported by the next job, and corruption through `resetCountStore`. */
-function ignoreDatabaseError(error: unknown): void {
-  if (!(error instanceof DatabaseError)) {
-    throw error;
-  }
+async function loadDefaultSettings(fileSystem: FileSystem): Promise<IndexSettings> {
+  const volumes = await fileSystem.listVolumes();
+  return createDefaultIndexSettings(
+    volumes.filter((volume) => volume.kind === 'internal').map((volume) => volume.path),
+  );
 }
