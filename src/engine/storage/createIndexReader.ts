@@ -1,20 +1,20 @@
 import { queryNumber } from '../../database/queryNumber';
 import type { Database } from '../../ports/Database';
-import {
-  EXTRACTION_FAILURES,
-  type ExtractionFailure,
-  type SkipReason,
-} from '../extraction/ExtractionError';
+import { EXTRACTION_FAILURES, type ExtractionFailure } from '../extraction/ExtractionError';
 import type { IndexedFile, IndexReader, IndexStatistics } from './IndexReader';
 import { CHUNK_SEQUENCE_BITS, getChunkId } from './indexSchema';
 import { FILE_COLUMNS, JSON_LIST } from './sqlFragments';
 
 const SELECT_FILES = `SELECT ${FILE_COLUMNS} FROM files`;
 
+/** The condition of `files_by_skip_reason`. Without it, a query reads every photo's row. */
+const NAME_ONLY_CONDITION = `skip_reason <> 'unsupported type'`;
+const FAILURE_CONDITION = `${NAME_ONLY_CONDITION} AND skip_reason IN ${JSON_LIST}`;
+
 const SELECT_STATISTICS = `SELECT
   (SELECT count(*) FROM files) AS scannedCount,
   (SELECT count(*) FROM files WHERE content_id IS NOT NULL) AS indexedCount,
-  (SELECT count(*) FROM files WHERE skip_reason IN ${JSON_LIST}) AS skippedCount,
+  (SELECT count(*) FROM files WHERE ${FAILURE_CONDITION}) AS skippedCount,
   (SELECT count(*) FROM extraction_queue WHERE is_deferred = 0) AS pendingCount,
   (SELECT page_count * page_size FROM pragma_page_count, pragma_page_size) AS sizeOnDiskBytes,
   (SELECT updated_at_ms FROM index_state) AS updatedAtMs`;
@@ -47,8 +47,8 @@ export function createIndexReader(database: Pick<Database, 'queryRows'>): IndexR
     async listNameOnlyPaths(directoryPath) {
       const rows = await database.queryRows<{ path: string }>(
         `SELECT path FROM files
-         WHERE directory_id = (SELECT id FROM directories WHERE path = ?) AND skip_reason <> ?`,
-        [directoryPath, 'unsupported type' satisfies SkipReason],
+         WHERE directory_id = (SELECT id FROM directories WHERE path = ?) AND ${NAME_ONLY_CONDITION}`,
+        [directoryPath],
       );
       return rows.map((row) => row.path);
     },
@@ -56,7 +56,7 @@ export function createIndexReader(database: Pick<Database, 'queryRows'>): IndexR
     async countSkippedFiles() {
       const rows = await database.queryRows<{ failure: ExtractionFailure; fileCount: number }>(
         `SELECT skip_reason AS failure, count(*) AS fileCount FROM files
-         WHERE skip_reason IN ${JSON_LIST} GROUP BY skip_reason`,
+         WHERE ${FAILURE_CONDITION} GROUP BY skip_reason`,
         [FAILURES_JSON],
       );
       return Object.fromEntries(rows.map((row) => [row.failure, row.fileCount]));
@@ -64,7 +64,7 @@ export function createIndexReader(database: Pick<Database, 'queryRows'>): IndexR
 
     listSkippedFiles: (failure, { limit, offset }) =>
       database.queryRows(
-        `${SELECT_FILES} WHERE skip_reason IN ${JSON_LIST}
+        `${SELECT_FILES} WHERE ${FAILURE_CONDITION}
          ORDER BY modified_at_ms DESC, path LIMIT ? OFFSET ?`,
         [failure === null ? FAILURES_JSON : JSON.stringify([failure]), limit, offset],
       ),

@@ -56,6 +56,7 @@ export const INDEX_MIGRATIONS: readonly string[] = [
   );
   CREATE INDEX files_by_directory ON files (directory_id);
   CREATE UNIQUE INDEX files_by_content ON files (content_id) WHERE content_id IS NOT NULL;
+  CREATE INDEX files_by_skip_reason ON files (skip_reason) WHERE skip_reason <> 'unsupported type';
 
   CREATE TABLE extraction_queue (
     file_id INTEGER PRIMARY KEY,
