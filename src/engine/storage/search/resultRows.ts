@@ -12,6 +12,7 @@ import {
   type ResultView,
   type SortKey,
 } from '../../search/ResultView';
+import { MAX_RESULT_ROW_COUNT } from '../sqlFragments';
 import type { FileMatch } from './ResultWriter';
 import { embedSql, joinConditions, runSql, selectRows, sql, type SqlFragment } from './sql';
 
@@ -19,8 +20,6 @@ import { embedSql, joinConditions, runSql, selectRows, sql, type SqlFragment } f
 export const COPIED_COLUMNS = embedSql(
   'path, name, name_sort_key, extension, file_type, size_bytes, modified_at_ms',
 );
-
-const FILES_PER_QUERY = 2000;
 
 const SORT_COLUMNS: Record<SortKey, string> = {
   relevance: 'score',
@@ -97,7 +96,7 @@ export function readResultPage(
   );
 }
 
-/** Ordered by path. Reads in batches, because the phone converts a reply's rows in one step. */
+/** Ordered by path. No index has that order, so the IDs are sorted once and then read in batches. */
 export async function listResultFiles(
   database: Database,
   resultSetId: number,
@@ -108,8 +107,9 @@ export async function listResultFiles(
     sql`SELECT json_group_array(file_id ORDER BY path) AS fileIdsJson
       FROM results WHERE result_set_id = ${resultSetId} AND ${formatFilter(filter)}`,
   );
+  const orderedFileIds = JSON.parse(row?.fileIdsJson ?? '[]') as number[];
   const files: FileMetadata[] = [];
-  for (const fileIds of chunk(JSON.parse(row?.fileIdsJson ?? '[]') as number[], FILES_PER_QUERY)) {
+  for (const fileIds of chunk(orderedFileIds, MAX_RESULT_ROW_COUNT)) {
     const batch = await selectRows<FileMetadata>(
       database,
       sql`SELECT path, name, size_bytes AS sizeBytes, modified_at_ms AS modifiedAtMs
