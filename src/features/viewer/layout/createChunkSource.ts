@@ -6,6 +6,8 @@ import type { IndexReader } from '../../../engine/storage/IndexReader';
 /** Bounds the text that is read to find the column in which a chunk starts. */
 const MAX_LINE_PREFIX_CHUNK_COUNT = 64;
 
+const MAX_RECENT_CHUNK_COUNT = 24;
+
 /** A chunk with its neighbors on the same page. */
 export interface ChunkContext {
   readonly previousChunk: TextChunk | undefined;
@@ -24,10 +26,21 @@ export function startsMidLine({ previousChunk }: ChunkContext): boolean {
 }
 
 export function createChunkSource(indexReader: IndexReader, contentId: number): ChunkSource {
+  let recentChunks: readonly TextChunk[] = [];
+
+  /** Scrolling asks for a neighbor of a recent chunk, whose sequence needs no query. */
+  async function findSequence(offset: number): Promise<number> {
+    const recentChunk = recentChunks.find(
+      ({ startOffset, text }) => startOffset <= offset && offset < startOffset + text.length,
+    );
+    return recentChunk?.sequence ?? indexReader.findChunkSequence(contentId, offset);
+  }
+
   return {
     async readChunkAt(offset) {
-      const sequence = await indexReader.findChunkSequence(contentId, offset);
+      const sequence = await findSequence(offset);
       const chunks = await indexReader.readChunks(contentId, Math.max(0, sequence - 1), 3);
+      recentChunks = [...chunks, ...recentChunks].slice(0, MAX_RECENT_CHUNK_COUNT);
       const chunk = chunks.find((candidate) => candidate.sequence === sequence);
       if (!chunk) {
         throw new Error(`Chunk not found: contentId=${contentId}, offset=${offset}`);
