@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 
+import { isPatternSyntax } from '../../engine/query/SearchQuery';
 import { AppText, IconBadge, ListItem, SYNTAX_ICONS } from '../../ui';
 import { formatTime, joinDetails, SYNTAX_LABELS } from '../../ui/format';
 import { getHistoryEntryKey, type HistoryEntry } from '../../user-data/createSearchHistory';
@@ -16,7 +17,7 @@ interface HistoryRowProps {
 
 export function HistoryRow({ entry, onRun, onDelete }: HistoryRowProps) {
   const { text, syntax, caseSensitive } = entry.query;
-  const isPattern = syntax === 'regex' || syntax === 'grep';
+  const isPattern = isPatternSyntax(syntax);
   const swipe = useSwipeToDelete(getHistoryEntryKey(entry), () => onDelete(entry));
 
   function handlePress(): void {

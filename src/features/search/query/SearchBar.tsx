@@ -3,6 +3,7 @@ import X from 'lucide-react-native/icons/x';
 import { useEffect, useState, type RefObject } from 'react';
 import { Keyboard, StyleSheet, TextInput, View, type TextInputInstance } from 'react-native';
 
+import { isPatternSyntax } from '../../../engine/query/SearchQuery';
 import {
   createThemedStyles,
   gutters,
@@ -18,7 +19,6 @@ import {
 } from '../../../ui';
 import { useSearchSession, useSearchState } from '../SearchSessionContext';
 import { formatQueryError } from './formatQueryError';
-import { isPatternSyntax } from './syntaxes';
 
 export interface SearchBarProps {
   readonly inputRef: RefObject<TextInputInstance | null>;

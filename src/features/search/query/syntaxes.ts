@@ -47,7 +47,3 @@ export const SYNTAX_HELP: Record<QuerySyntax, SyntaxHelp> = {
   regex: { description: 'A text pattern', example: '\\d{3}-\\d{4}', tips: PATTERN_TIPS },
   grep: { description: 'A pattern, line by line', example: '^Total.*', tips: PATTERN_TIPS },
 };
-
-export function isPatternSyntax(syntax: QuerySyntax): boolean {
-  return syntax === 'regex' || syntax === 'grep';
-}

@@ -4,11 +4,10 @@ import { differenceBy } from 'es-toolkit/array';
 import { isEqual } from 'es-toolkit/predicate';
 import { createStore } from 'zustand/vanilla';
 
-import type { SearchQuery } from '../../../engine/query/SearchQuery';
+import { isPatternSyntax, type SearchQuery } from '../../../engine/query/SearchQuery';
 import type { SearchEngine } from '../../../engine/search/SearchEngine';
 import type { Clock } from '../../../ports/Clock';
 import type { SearchHistory } from '../../../user-data/createSearchHistory';
-import { isPatternSyntax } from '../query/syntaxes';
 import { createIndexSync } from './createIndexSync';
 import { createResultUpdater } from './createResultUpdater';
 import { createSearchRunner } from './createSearchRunner';

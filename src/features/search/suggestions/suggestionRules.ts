@@ -1,6 +1,5 @@
-import type { SearchQuery } from '../../../engine/query/SearchQuery';
+import { isPatternSyntax, type SearchQuery } from '../../../engine/query/SearchQuery';
 import type { HistoryEntry } from '../../../user-data/createSearchHistory';
-import { isPatternSyntax } from '../query/syntaxes';
 
 const WORD_SEPARATOR = /[^\p{L}\p{M}\p{N}]/u;
 const LOGICAL_OPERATORS = ['AND', 'OR', 'NOT'];
