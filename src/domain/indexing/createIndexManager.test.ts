@@ -1,9 +1,8 @@
-import { readFileSync, writeFileSync } from 'node:fs';
-
-import Sqlite from 'better-sqlite3';
+import { writeFileSync } from 'node:fs';
 
 import { createFakeDevice, type FakeDeviceState } from '../../../test/fakes/createFakeDevice';
 import { searchNames, waitForState } from '../../../test/indexing/inspectIndex';
+import { overwriteTable } from '../../../test/indexing/overwriteTable';
 import { addCleanup } from '../../../test/support/cleanup';
 import { createTestStorage, type TestStorage } from '../../../test/support/createTestStorage';
 import { openTestUserData } from '../../../test/support/openTestUserData';
@@ -233,15 +232,6 @@ describe('a launch that finds invalid settings', () => {
 });
 
 describe('a corrupt index', () => {
-  function overwriteTable(indexPath: string, tableName: string): void {
-    const database = new Sqlite(indexPath);
-    const pageSize = Number(database.pragma('page_size', { simple: true }));
-    const statement = database.prepare('SELECT rootpage FROM sqlite_schema WHERE name = ?');
-    const endOffset = Number(statement.pluck().get(tableName)) * pageSize;
-    database.close();
-    writeFileSync(indexPath, readFileSync(indexPath).fill(0xff, endOffset - pageSize, endOffset));
-  }
-
   test('found at launch is rebuilt with the settings and the history intact', async () => {
     const storage = await createIndexedStorage();
     const query = {

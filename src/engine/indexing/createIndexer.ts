@@ -1,4 +1,5 @@
 import { createTaskQueue } from '../../database/createTaskQueue';
+import { ignoreDatabaseError } from '../../database/ignoreDatabaseError';
 import type { EngineServices } from '../../ports/Services';
 import { compactIndex } from '../storage/compactIndex';
 import { createContentStore } from '../storage/createContentStore';
@@ -41,6 +42,18 @@ export async function createIndexer(
   const runTask = createTaskQueue();
   const { jobStore, sendEvent } = createJobRunner(context, runTask);
   resetCountStore.subscribe(() => sendEvent({ type: 'indexReset' }));
+  jobStore.subscribe((job, previousJob) => {
+    if (job.errorCode === 'other' && previousJob.errorCode === null) {
+      startIntegrityCheck();
+    }
+  });
+
+  /** A damaged index is replaced, which `resetCountStore` reports. */
+  function startIntegrityCheck(): void {
+    getDatabase()
+      .then((database) => database.checkIntegrity())
+      .catch(ignoreDatabaseError);
+  }
 
   async function deleteUnusedData(): Promise<void> {
     clearTimeout(cleanupTimer);
@@ -78,6 +91,9 @@ export async function createIndexer(
   function startJob(kind: IndexJobKind): void {
     if (settings === INITIAL_SETTINGS) {
       throw new Error(`startJob was called before applySettings: kind=${kind}`);
+    }
+    if (kind === 'rebuild') {
+      startIntegrityCheck();
     }
     sendEvent({ type: 'start', phases: createJobPhases(context, kind) });
   }

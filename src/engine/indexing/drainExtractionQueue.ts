@@ -105,8 +105,14 @@ export async function drainExtractionQueue(
   }
 
   async function processInterruptedFiles(): Promise<void> {
+    const processedPaths = new Set<string>();
     let file: ClaimedFile | null;
     while ((file = await writeQueue.runTransaction(claimInterruptedFile))) {
+      // A damaged index can drop every outcome of a file, and the loop would never end.
+      if (processedPaths.has(file.path)) {
+        throw new Error(`File is still queued after its outcome: fileId=${file.fileId}`);
+      }
+      processedPaths.add(file.path);
       claimedIds.set(file, file.fileId);
       await processFile(file, jobSignal);
       await writer.flush();

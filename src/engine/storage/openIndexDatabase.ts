@@ -31,11 +31,17 @@ const WRITER_PRAGMAS = `
   PRAGMA wal_autocheckpoint = 512;
   PRAGMA secure_delete = FAST`;
 
+/** Covers the tables in which FTS5 stores its data, but omits its own much slower check. */
+const COUNT_INTEGRITY_ERRORS = `SELECT count(*) FROM sqlite_schema, pragma_integrity_check(name)
+  WHERE type = 'table' AND rootpage > 0 AND integrity_check <> 'ok'`;
+
 export interface IndexDatabase {
   readonly writeQueue: WriteQueue;
   readonly reader: Database;
   /** The highest content ID in use when the database was opened. */
   readonly lastContentId: number;
+  /** Reads the whole file to find the damage that an ordinary call does not report. */
+  checkIntegrity(): Promise<void>;
   /** Waits for the queued writes. */
   close(): Promise<void>;
 }
@@ -75,6 +81,12 @@ export async function openIndexDatabase(
       writeQueue,
       reader: monitorCorruption(reader, onCorruption),
       lastContentId: await readLastContentId(writer),
+      checkIntegrity: () =>
+        writeQueue.runExclusive(async (database) => {
+          if ((await queryNumber(database, COUNT_INTEGRITY_ERRORS)) > 0) {
+            onCorruption();
+          }
+        }),
       close: () => writeQueue.runExclusive(closeConnections),
     };
   } catch (error) {
