@@ -57,6 +57,7 @@ test.each([
   'café',
   'El niño',
   'Ciò è già pronto',
+  'Acentos: áéíóú, mañana',
   '£25',
   '2024-01-02,£17.00\n2024-01-03,£4.50\n',
   'She said “yes” – it’s done.',

@@ -39,12 +39,13 @@ const NUL_PADDING = /(?<=[^\0])\0+$|(?<=\n)\0{16,}/g;
 const UTF_16_NON_LETTER = /[!-?]\0/g;
 
 const ASCII_RUN = /[^\x80-\xff]{2,}/g;
-// eslint-disable-next-line no-control-regex -- Text can hold DOS's end-of-file mark and the ESC of a color code.
+/** Includes DOS's end-of-file mark and the ESC of a color code, which would count as binary. */
 const NON_LETTERS = /[\s!-?\x1a\x1b]+/g;
 const CONTEXT_LENGTH = 12;
 
 /** The second byte of a double-byte character can be in the range `@` to `~`. */
 const ISOLATED_NON_ASCII_BYTE = /(?<![\x80-\xff][@-~]?)[\x80-\xff](?![@-~]?[\x80-\xff])/g;
+const FREQUENT_LATIN_BIGRAM = 'en';
 
 /** Returns a WHATWG label. `byteString` has one character per byte. */
 export function detectEncoding(byteString: string): string {
@@ -69,12 +70,13 @@ function selectSample(byteString: string): string {
     // UTF-16 or binary data, so offsets must not shift. The byte order with more letters wins.
     return byteString.replace(UTF_16_NON_LETTER, 'x\0');
   }
-  // Long ASCII runs would outweigh a few Chinese words, and an isolated `à` is a word in Cyrillic.
+  // Long ASCII runs would outweigh a few Chinese words. An isolated `à` or `è` is evidence of Latin
+  // text, but would score higher as a one-letter Russian word.
   const sample = byteString
     .replace(ASCII_RUN, shortenAsciiRun)
-    .replace(ISOLATED_NON_ASCII_BYTE, ' ');
+    .replace(ISOLATED_NON_ASCII_BYTE, FREQUENT_LATIN_BIGRAM);
   // At offset 0, `BMW` would match the signature of a bitmap.
-  return ` ${sample}`;
+  return FREQUENT_LATIN_BIGRAM + sample;
 }
 
 function shortenAsciiRun(run: string): string {

@@ -1,3 +1,4 @@
+import { getExtension } from '../../paths';
 import { decodeText } from '../decoding/decodeText';
 import type { Extractor } from '../Format';
 import { toSections } from '../toSections';
@@ -9,5 +10,5 @@ export const extractPlainText: Extractor = (file, { fileSystem }, signal) => {
     (offset, maxLength) => fileSystem.readBytes(file.path, offset, maxLength),
     signal,
   );
-  return toSections(removeEscapeCodes(slices));
+  return toSections(getExtension(file.name) === 'log' ? removeEscapeCodes(slices) : slices);
 };
