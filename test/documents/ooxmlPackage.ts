@@ -16,6 +16,7 @@ const NAMESPACES = `xmlns="${SCHEMAS}/spreadsheetml/2006/main" ${declareNamespac
   r: RELATIONSHIPS_URI,
   v: 'urn:schemas-microsoft-com:vml',
   w: `${SCHEMAS}/wordprocessingml/2006/main`,
+  wp: `${SCHEMAS}/drawingml/2006/wordprocessingDrawing`,
   xdr: `${SCHEMAS}/drawingml/2006/spreadsheetDrawing`,
 })}`;
 

@@ -37,6 +37,8 @@ export function createWordRules(buffer: TextBuffer): ElementRules {
     'w16se:symEx': {
       onOpen: (getAttribute) => buffer.appendText(decodeCodePoint(getAttribute('w16se:char'))),
     },
+    // A picture or an object in the line. A floating one can be anchored inside a word.
+    ...shareRule(['wp:inline', 'w:object'], { onOpen: buffer.endWord }),
     'w:tc': { onClose: buffer.endCell },
     'w:tr': { onOpen: buffer.endLine, onClose: buffer.endLine },
     ...shareRule(['w:txbxContent', 'a:txBody'], {

@@ -45,6 +45,8 @@ describe('paragraphs', () => {
   test.each([
     { element: '<w:tab/>', expectedText: 'a\tb\n' },
     { element: '<w:br/>', expectedText: 'a\nb\n' },
+    { element: '<w:drawing><wp:inline/></w:drawing>', expectedText: 'a b\n' },
+    { element: '<w:drawing><wp:anchor/></w:drawing>', expectedText: 'ab\n' },
     { element: '<w:noBreakHyphen/>', expectedText: 'a-b\n' },
     { element: '<w:softHyphen/>', expectedText: 'ab\n' },
     { element: '<w:sym w:font="Symbol" w:char="F06D"/>', expectedText: 'aμb\n' },
@@ -153,6 +155,21 @@ describe('shapes', () => {
       'Sales\nMarch\n',
     );
   });
+
+  test.each([
+    { format: '', expectedText: '48,213\n' },
+    { format: '<c:numFmt formatCode="0.0" sourceLinked="1"/>', expectedText: '48,213\n' },
+    { format: '<c:numFmt formatCode="0.0" sourceLinked="0"/>', expectedText: '48213.0\n' },
+  ])(
+    'a data label with the format $format displays $expectedText',
+    async ({ format, expectedText }) => {
+      const series = `<c:ser><c:dLbls>${format}<c:showVal val="1"/></c:dLbls><c:val><c:numLit>
+      <c:formatCode>#,##0</c:formatCode><c:pt><c:v>48213</c:v></c:pt>
+    </c:numLit></c:val></c:ser>`;
+
+      expect(await extractBody('', [buildChartPart('', series)])).toBe(expectedText);
+    },
+  );
 
   test('a date category of a chart is formatted', async () => {
     const series = `<c:ser><c:cat><c:numLit>

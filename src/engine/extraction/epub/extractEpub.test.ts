@@ -48,6 +48,15 @@ test('chapters come in spine order, non-linear ones included', async () => {
   expect(await extractWholeText('a.epub', epub)).toBe('Beta\nAlpha\n');
 });
 
+test('an entry name with a decomposed accent matches its composed reference', async () => {
+  const epub = buildEpubFromXml(
+    { manifestXml: buildItem('a', 'caf\u00E9.xhtml'), spineXml: '<itemref idref="a"/>' },
+    { 'EPUB/cafe\u0301.xhtml': buildXhtml('Alpha') },
+  );
+
+  expect(await extractWholeText('a.epub', epub)).toBe('Alpha\n');
+});
+
 test('a relative, percent-encoded path is resolved', async () => {
   const epub = buildEpubFromXml(
     {

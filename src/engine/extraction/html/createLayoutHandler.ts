@@ -27,6 +27,7 @@ export function createLayoutHandler(
 ): LayoutHandler {
   let hiddenDepth = 0;
   let preformattedDepth = 0;
+  let previousText = '';
 
   function handleTag(name: string, depthChange: 1 | -1): void {
     const layout = name === 'title' && !includesTitle ? 'hidden' : ELEMENT_LAYOUTS.get(name);
@@ -43,6 +44,8 @@ export function createLayoutHandler(
       handleTag(name, 1);
       if (name === 'input' && hiddenDepth === 0) {
         buffer.appendCollapsibleText(decodeHTMLAttribute(getInputText(attributes)));
+      } else if (name === 'sup' && endsWithWord(previousText)) {
+        buffer.endWord();
       }
     },
     onclosetag: (name) => handleTag(name, -1),
@@ -50,6 +53,7 @@ export function createLayoutHandler(
       if (hiddenDepth === 0) {
         const appendText = preformattedDepth > 0 ? buffer.appendText : buffer.appendCollapsibleText;
         appendText(text.includes('&') ? decodeHTML(text) : text);
+        previousText = text;
       }
     },
   };
@@ -71,6 +75,11 @@ function separateText(buffer: TextBuffer, layout: Exclude<ElementLayout, 'hidden
       buffer.endWord();
       break;
   }
+}
+
+/** A superscript after three letters is a footnote marker. After fewer, as in `km2`, it is not. */
+function endsWithWord(html: string): boolean {
+  return /\p{L}{3}/u.test(decodeHTML(html).slice(-3));
 }
 
 function getInputText(attributes: Attributes): string {

@@ -14,6 +14,21 @@ test.each([
     expectedText: 'unbreakable\n',
   },
   {
+    rule: 'a footnote marker is not part of its word',
+    html: 'Einstein<a href="#note"><sup>12</sup></a> wrote',
+    expectedText: 'Einstein 12 wrote\n',
+  },
+  {
+    rule: 'an exponent or an ordinal suffix is part of its word',
+    html: '5 km<sup>2</sup> on the 21<sup>st</sup>',
+    expectedText: '5 km2 on the 21st\n',
+  },
+  {
+    rule: 'prefixed SVG labels are separate words',
+    html: '<svg:text>North</svg:text><svg:text>South</svg:text>',
+    expectedText: 'North South\n',
+  },
+  {
     rule: 'whitespace collapses',
     html: '<p>\n  one\n  <i> two </i>\tthree </p>',
     expectedText: 'one two three\n',
@@ -65,6 +80,8 @@ test.each([
 test.each([
   '<script>if (a < b) write("<p>code")</script>',
   '<style>p { color: red }</style>',
+  '<svg:style>text { fill: red }</svg:style>',
+  '<ix:header>iso4217:USD</ix:header>',
   '<!-- comment -->',
   '<template><p>unused</p></template>',
   '<input type="hidden" value="token">',

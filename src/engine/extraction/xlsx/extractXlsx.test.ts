@@ -120,6 +120,12 @@ describe('cells', () => {
     { value: '0.30000000000000004', format: 0, expectedText: '0.3' },
     { value: '4111111111111111', format: 0, expectedText: '4111111111111111' },
     { value: '4111111111111111', format: 1, expectedText: '4111111111111111' },
+    { value: '4.111111111111111E15', format: 0, expectedText: '4111111111111111' },
+    { value: '9.40011189922E+21', format: 0, expectedText: '9400111899220000000000' },
+    { value: '1.2E-7', format: 0, expectedText: '0.00000012' },
+    { value: '123456789012', format: '[$-409]General_)', expectedText: '123456789012' },
+    { value: '6222021234567890123', format: '0_ ', expectedText: '6222021234567890123' },
+    { value: '2345.5', format: '#,##0.00 [$€-407]', expectedText: '2,345.50 €' },
     { value: '1.23456789012E+17', format: 49, expectedText: '123456789012000000' },
     { value: '12.5', format: '0;0;0;0;0;[', expectedText: '12.5' },
   ])('$value in format $format displays $expectedText', async ({ value, format, expectedText }) => {

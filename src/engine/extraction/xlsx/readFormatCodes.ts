@@ -1,5 +1,5 @@
 import type { Archive } from '../archive/Archive';
-import { GENERAL_FORMAT } from '../ooxml/formatNumber';
+import { GENERAL_FORMAT, normalizeFormatCode } from '../ooxml/formatNumber';
 import { shareRule, SKIPPED_ELEMENT } from '../xml/ElementRule';
 import { parsePart } from '../xml/parsePart';
 
@@ -40,9 +40,6 @@ const BUILT_IN_FORMATS: readonly (readonly [formatCode: string, ...formatIds: nu
   ['##0.0E+0', 48],
 ];
 
-/** A number in a text cell is displayed as in a General one. */
-const GENERAL_FORMAT_ALIAS = /^(general|@|)$/i;
-
 /** Returns the number format of each cell style, by style index. */
 export async function readFormatCodes(archive: Archive, stylesPartName: string): Promise<string[]> {
   const formatCodesById = new Map(
@@ -58,7 +55,5 @@ export async function readFormatCodes(archive: Archive, stylesPartName: string):
     },
     'x:xf': { onOpen: (getAttribute) => formatIds.push(Number(getAttribute('numFmtId'))) },
   });
-  return formatIds
-    .map((id) => formatCodesById.get(id) ?? GENERAL_FORMAT)
-    .map((formatCode) => (GENERAL_FORMAT_ALIAS.test(formatCode) ? GENERAL_FORMAT : formatCode));
+  return formatIds.map((id) => formatCodesById.get(id) ?? GENERAL_FORMAT).map(normalizeFormatCode);
 }

@@ -23,6 +23,7 @@ const URIS_BY_PREFIX: Readonly<Record<string, readonly string[]>> = {
   v: ['urn:schemas-microsoft-com:vml'],
   w: getOoxmlUris('wordprocessingml', 'main'),
   w16se: ['http://schemas.microsoft.com/office/word/2015/wordml/symex'],
+  wp: getOoxmlUris('drawingml', 'wordprocessingDrawing'),
   x: getOoxmlUris('spreadsheetml', 'main'),
 
   draw: getOdfUris('drawing'),
