@@ -5,6 +5,15 @@ test('ligatures become their letters', () => {
 });
 
 test.each([
+  { pageText: 'inter\uFFFEnational', expectedText: 'international' },
+  { pageText: 'AGREE\uFFFEMENT', expectedText: 'AGREEMENT' },
+  { pageText: 'Jean\uFFFEPierre', expectedText: 'Jean-Pierre' },
+  { pageText: 'COVID\uFFFE19', expectedText: 'COVID-19' },
+])('$expectedText is restored after a hyphen at a line end', ({ pageText, expectedText }) => {
+  expect(cleanPageText(pageText)).toBe(expectedText);
+});
+
+test.each([
   { pageText: 'r´esum´e', expectedText: 'résumé' },
   { pageText: 'na¨ıve', expectedText: 'naïve' },
   { pageText: 'Fran¸cois va `a la biblioth`eque', expectedText: 'François va à la bibliothèque' },

@@ -1,6 +1,9 @@
-const REPLACEMENTS: Readonly<Record<string, string>> = {
-  // PDFium's mark for a hyphen at a line end. It has already joined the two lines.
-  '\uFFFE': '',
+/** PDFium's mark for a hyphen at a line end. It has already joined the two lines. */
+const LINE_END_HYPHEN = '\uFFFE';
+/** After a hyphen, as in `COVID-19` or `Jean-Pierre`, this is not the rest of a word. */
+const COMPOUND_PART_START = /^(\d|\p{Lu}\p{Ll})/u;
+
+const LIGATURES: Readonly<Record<string, string>> = {
   '\uFB00': 'ff',
   '\uFB01': 'fi',
   '\uFB02': 'fl',
@@ -34,7 +37,12 @@ const PUNCTUATION_CONTEXTS = [/^\w´(s|m|ll|re)\b/, /^\W`\w[\w`]/, /^\W˜/];
 
 /** Turns the glyphs that PDFium reports for a page into the words that a reader sees. */
 export function cleanPageText(pageText: string): string {
-  const text = pageText.replace(REPLACED_CHARACTER, (character) => REPLACEMENTS[character] ?? '');
+  const text = pageText.replace(REPLACED_CHARACTER, (character, offset: number) => {
+    if (character === LINE_END_HYPHEN) {
+      return COMPOUND_PART_START.test(pageText.slice(offset + 1, offset + 3)) ? '-' : '';
+    }
+    return LIGATURES[character] ?? '';
+  });
   return composeAccents(text).trim();
 }
 
