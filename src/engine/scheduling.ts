@@ -2,8 +2,8 @@
 
 import { unstable_LowPriority, unstable_scheduleCallback } from 'scheduler';
 
-/** Half a frame at 60 Hz, which leaves room for the step that crosses the limit. */
-const TIME_SLICE_MS = 8;
+/** A quarter of a frame at 60 Hz, which leaves room for the step that crosses the limit. */
+const TIME_SLICE_MS = 4;
 
 /** One time slice is shared by all callers, because they share one thread. */
 let timeSliceStartMs = performance.now();
