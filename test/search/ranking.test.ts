@@ -70,3 +70,21 @@ test('a very frequent word has its exact hit count after the first page', async 
 
   expect([outcome.item?.hitCount, outcome.hitCount]).toEqual([null, 60_000]);
 });
+
+test.each([
+  { query: '"red fox"', once: 'red fox red hen', twice: 'red fox red fox' },
+  { query: '数据库', once: '数据库，数据表', twice: '数据库，数据库' },
+  { query: 'C++', once: 'C++ C--', twice: 'C++ C++' },
+])('the file with more hits of $query ranks first', async ({ query, once, twice }) => {
+  const items = await searchFiles({ '1.txt': once, '2.txt': twice }, buildQuery(query));
+
+  expect(items.map((item) => item.name)).toEqual(['2.txt', '1.txt']);
+});
+
+test('a phrase in very many chunks has its exact hit count after the first page', async () => {
+  const text = `${'red-fox'.padEnd(2000)}\n`.repeat(200);
+
+  const outcome = await searchDocument(text, buildQuery('red-fox'));
+
+  expect([outcome.item?.hitCount, outcome.hitCount]).toEqual([null, 200]);
+});

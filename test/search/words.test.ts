@@ -201,3 +201,7 @@ test('a flag does not match the halves of two others', async () => {
 
   expect(outcome).toMatchObject(describeHits(['🇪🇸']));
 });
+
+test('hits of two words that share a symbol count as one', async () => {
+  expect(await searchDocument('C++', buildQuery('C++ +'))).toMatchObject(describeHits(['C++']));
+});

@@ -7,6 +7,7 @@ import { throwIfAborted } from '../../scheduling';
 import { createLeafMatchTable } from '../../storage/search/createLeafMatchTable';
 import type { ResultWriter } from '../../storage/search/ResultWriter';
 import type { CompiledQuery } from '../CompiledQuery';
+import { countCandidateHits } from './countCandidateHits';
 import { createHitCountLookup } from './createHitCountLookup';
 import { mergeHits } from './createHitMerger';
 import { matchText } from './matchLeaves';
@@ -46,10 +47,9 @@ async function collectWordMatches(
   const table = await createLeafMatchTable(database, plan, writer.scopeCondition);
   try {
     await table.insertCandidates();
-    let needsVerification = plan.selectors.some(
-      ({ isExact, nameFilter }) => !isExact || !nameFilter.isExact,
-    );
+    let needsVerification = true;
     while (needsVerification) {
+      await countCandidateHits(database, table, plan, signal);
       const hadCandidates = await verifyCandidates(database, table, plan, signal);
       needsVerification = hadCandidates && (await table.reinsertReplacedFiles());
     }

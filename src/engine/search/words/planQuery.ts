@@ -1,4 +1,4 @@
-import { listPhrases, type LeafNode, type QueryNode } from '../../query/QueryNode';
+import { hasSymbols, listPhrases, type LeafNode, type QueryNode } from '../../query/QueryNode';
 import type { LeafCondition, LeafQuery, LeafSelector } from '../../storage/search/LeafSelector';
 import { buildMatchExpression, canShareToken, findCountedTerm } from './matchExpressions';
 import { buildNameFilter, buildTextFilter } from './prefilters';
@@ -45,6 +45,7 @@ export function planQuery(root: QueryNode, caseSensitive: boolean): QueryPlan {
 
   const condition = buildCondition(root, true);
   const positiveLeaves = leaves.filter((_leaf, index) => positiveIndexes.has(index));
+  const positivePhrases = positiveLeaves.flatMap(listPhrases);
   return {
     leaves,
     selectors: leaves.map((leaf, index) =>
@@ -53,7 +54,7 @@ export function planQuery(root: QueryNode, caseSensitive: boolean): QueryPlan {
     condition,
     caseSensitive,
     positiveLeaves,
-    hasDisjointHits: !canShareToken(positiveLeaves.flatMap(listPhrases)),
+    hasDisjointHits: !positivePhrases.some(hasSymbols) && !canShareToken(positivePhrases),
   };
 }
 

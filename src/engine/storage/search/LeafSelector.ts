@@ -45,6 +45,6 @@ export interface LeafQuery {
   readonly selectors: readonly LeafSelector[];
   /** Which leaves a result matches, in its name or its text. */
   readonly condition: LeafCondition;
-  /** No two positive leaves can have a token in common, so their hit counts add up. */
+  /** No two positive leaves can have a token or symbol in common, so their hit counts add up. */
   readonly hasDisjointHits: boolean;
 }

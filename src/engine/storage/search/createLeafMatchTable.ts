@@ -13,6 +13,8 @@ import { embedSql, runSql, selectRows, sql, uniteSelections, type SqlFragment } 
 
 /** A more frequent word ranks by its chunks, because counting it would delay the first page. */
 const MAX_COUNTED_INSTANCE_COUNT = 20_000;
+/** The same limit for a leaf whose hits are counted in the text, such as a phrase. */
+const MAX_COUNTED_CHUNK_COUNT = 128;
 const CANDIDATES_PER_READ = 512;
 /** The `leaf_index` of a row that only makes its file known, for a query such as `NOT draft`. */
 const NO_LEAF = -1;
@@ -31,9 +33,17 @@ export interface Confirmation {
   readonly firstChunkId: number | null;
 }
 
+export interface CountedText extends Confirmation {
+  readonly hitCount: number;
+}
+
 /** One search's rows in `leaf_matches`. */
 export interface LeafMatchTable {
   insertCandidates(): Promise<void>;
+  /** Lists the texts without a hit count, of the positive leaves that select few chunks. */
+  listCountableTexts(): Promise<Candidate[]>;
+  /** Confirms the texts that have hits, and leaves the others without chunks to verify. */
+  saveHitCounts(texts: readonly CountedText[]): Promise<void>;
   /** Yields the unconfirmed rows in batches. */
   readCandidates(): AsyncIterable<Candidate[]>;
   confirmCandidates(confirmations: readonly Confirmation[]): Promise<void>;
@@ -73,6 +83,18 @@ export async function createLeafMatchTable(
 
   return {
     insertCandidates: () => insertCandidates(embedSql(scopeCondition)),
+
+    listCountableTexts: () => listCountableTexts(database, searchId, query),
+
+    saveHitCounts: (texts) =>
+      runSql(
+        database,
+        sql`UPDATE leaf_matches SET is_confirmed = value ->> 'hitCount' > 0,
+            frequency = value ->> 'hitCount', hit_count = value ->> 'hitCount',
+            first_chunk_id = value ->> 'firstChunkId', candidate_chunk_ids = NULL
+          FROM json_each(${JSON.stringify(texts)}) WHERE leaf_matches.id = value ->> 'rowId'`,
+      ),
+
     readCandidates: () => readCandidates(database, searchId),
 
     confirmCandidates: (confirmations) =>
@@ -115,21 +137,49 @@ function holdsWithoutLeaves(condition: LeafCondition): boolean {
   }
 }
 
+async function listCountableTexts(
+  database: Database,
+  searchId: number,
+  { selectors }: LeafQuery,
+): Promise<Candidate[]> {
+  const leafIndexes = selectors.flatMap(({ isPositive, countedTerm }, index) =>
+    isPositive && !countedTerm ? index : [],
+  );
+  if (leafIndexes.length === 0) {
+    return [];
+  }
+  return selectCandidates(
+    database,
+    sql`WHERE search_id = ${searchId} AND hit_count IS NULL AND leaf_index IN (
+      SELECT leaf_index FROM leaf_matches
+      WHERE search_id = ${searchId} AND frequency > 0 AND leaf_index IN (${embedSql(leafIndexes.join())})
+      GROUP BY leaf_index HAVING sum(frequency) <= ${MAX_COUNTED_CHUNK_COUNT})`,
+  );
+}
+
 async function* readCandidates(database: Database, searchId: number): AsyncGenerator<Candidate[]> {
   let lastRowId: number | undefined = 0;
   while (lastRowId !== undefined) {
-    const rows: (Omit<Candidate, 'chunkIds'> & { chunkIds: string | null })[] = await selectRows(
+    const candidates = await selectCandidates(
       database,
-      sql`SELECT id AS rowId, leaf_index AS leafIndex, matched_name AS name,
-          candidate_chunk_ids AS chunkIds
-        FROM leaf_matches WHERE search_id = ${searchId} AND NOT is_confirmed AND id > ${lastRowId}
+      sql`WHERE search_id = ${searchId} AND NOT is_confirmed AND id > ${lastRowId}
         ORDER BY id LIMIT ${embedSql(CANDIDATES_PER_READ)}`,
     );
-    if (rows.length > 0) {
-      yield rows.map((row) => ({ ...row, chunkIds: parseChunkIds(row.chunkIds) }));
+    if (candidates.length > 0) {
+      yield candidates;
     }
-    lastRowId = rows[CANDIDATES_PER_READ - 1]?.rowId;
+    lastRowId = candidates[CANDIDATES_PER_READ - 1]?.rowId;
   }
+}
+
+async function selectCandidates(database: Database, clauses: SqlFragment): Promise<Candidate[]> {
+  const rows = await selectRows<Omit<Candidate, 'chunkIds'> & { chunkIds: string | null }>(
+    database,
+    sql`SELECT id AS rowId, leaf_index AS leafIndex, matched_name AS name,
+        candidate_chunk_ids AS chunkIds
+      FROM leaf_matches ${clauses}`,
+  );
+  return rows.map((row) => ({ ...row, chunkIds: parseChunkIds(row.chunkIds) }));
 }
 
 async function listReplacedFileIds(database: Database, searchId: number): Promise<number[]> {

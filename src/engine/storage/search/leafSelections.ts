@@ -108,7 +108,7 @@ export async function countTermInstances(
 }
 
 function selectContentFrequencies(selector: LeafSelector): SqlFragment {
-  const { countedTerm, isExact } = selector;
+  const { countedTerm } = selector;
   if (countedTerm) {
     return sql`
       SELECT doc >> ${SEQUENCE_BITS} AS content_id, count(*) AS frequency, count(*) AS hit_count,
@@ -119,7 +119,7 @@ function selectContentFrequencies(selector: LeafSelector): SqlFragment {
   }
   return sql`
     SELECT id >> ${SEQUENCE_BITS} AS content_id, count(*) AS frequency, NULL AS hit_count,
-      min(id) AS first_chunk_id, ${isExact ? null : sql`json_group_array(id)`} AS chunk_ids
+      min(id) AS first_chunk_id, json_group_array(id) AS chunk_ids
     FROM (${selectChunkIds(selector)})
     GROUP BY 1`;
 }
