@@ -36,11 +36,17 @@ async function createRuntime(
 
   installLaunchErrorHandlers(crashReporter);
 
-  const userData = await openUserData(databaseProvider);
-  addCleanup(() => userData.close());
+  function closeOnCleanup<Resource extends { close(): Promise<void> }>(resource: Resource) {
+    addCleanup(() => resource.close());
+    return resource;
+  }
 
-  const engine = await openEngine(services);
-  addCleanup(() => engine.close());
+  const userDataOpened = openUserData(databaseProvider).then(closeOnCleanup);
+  const engineOpened = openEngine(services).then(closeOnCleanup);
+  // If one fails, the other must still add its cleanup before the cleanups run.
+  await Promise.allSettled([userDataOpened, engineOpened]);
+  const userData = await userDataOpened;
+  const engine = await engineOpened;
   const { indexer } = engine;
 
   const subscription = createSubscription(userData, services);
