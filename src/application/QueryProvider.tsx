@@ -1,7 +1,8 @@
-import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { QueryClient, QueryClientProvider, usePrefetchQuery } from '@tanstack/react-query';
 import { useEffect, useState, type ReactNode } from 'react';
 
 import { useRuntime } from '../state/RuntimeContext';
+import { createVolumesQuery } from '../state/useVolumes';
 import { startQueryInvalidation } from './startQueryInvalidation';
 
 /** The data is local: it is available offline, and it changes only when the app is told so. */
@@ -17,6 +18,9 @@ function createQueryClient(): QueryClient {
 export function QueryProvider({ children }: { readonly children: ReactNode }) {
   const runtime = useRuntime();
   const [queryClient] = useState(createQueryClient);
+
+  // Every result row names its volume, so the first results would otherwise render twice.
+  usePrefetchQuery(createVolumesQuery(runtime.services.fileSystem), queryClient);
 
   useEffect(() => startQueryInvalidation(runtime, queryClient), [runtime, queryClient]);
   useEffect(() => () => queryClient.clear(), [queryClient]);

@@ -1,7 +1,7 @@
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useRootNavigation } from '../../../state/routes';
@@ -9,7 +9,13 @@ import { useJobCommands } from '../../../state/useJobCommands';
 import { Button, ConfirmDialog, spacing, useIsCompact, type ButtonProps } from '../../../ui';
 import type { IndexStatus } from './indexStatus';
 
-export function IndexStatusActions({ status }: { readonly status: IndexStatus }) {
+interface IndexStatusActionsProps {
+  readonly status: IndexStatus;
+}
+
+export const IndexStatusActions = memo(function IndexStatusActions({
+  status,
+}: IndexStatusActionsProps) {
   const navigation = useRootNavigation();
   const { startRebuild } = useJobCommands();
   const [isConfirmingRebuild, setIsConfirmingRebuild] = useState(false);
@@ -36,7 +42,7 @@ export function IndexStatusActions({ status }: { readonly status: IndexStatus })
       />
     </View>
   );
-}
+});
 
 function useActions(
   status: IndexStatus,
