@@ -1,6 +1,6 @@
 import { NavigationContainerRefContext } from '@react-navigation/native';
 import { use, useCallback, useEffect, useState, useSyncExternalStore, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { RootParamList } from '../state/routes';
@@ -19,8 +19,10 @@ const BOTTOM_BAR_HEIGHTS: Partial<Record<string, number>> = {
   FileTypeSettings: 0,
   MaxFileSizeSheet: 0,
   SkippedFiles: 0,
-  Subscription: 104,
 } satisfies Partial<Record<keyof RootParamList, number>>;
+
+/** At font scale 1. Unlike the bars, this footer has texts that wrap as they grow. */
+const SUBSCRIPTION_FOOTER_HEIGHT = 104;
 
 export function SnackbarProvider({ children }: { readonly children: ReactNode }) {
   const [request, setRequest] = useState<SnackbarRequest | null>(null);
@@ -49,7 +51,7 @@ interface SnackbarHostProps {
 
 function SnackbarHost({ request: { message, action }, onDismiss }: SnackbarHostProps) {
   const bottomInset = Math.max(useSafeAreaInsets().bottom, spacing.sm);
-  const bottomBarHeight = BOTTOM_BAR_HEIGHTS[useTopRouteName()] ?? DEFAULT_BOTTOM_BAR_HEIGHT;
+  const bottomBarHeight = useBottomBarHeight();
 
   function runAction(): void {
     onDismiss();
@@ -61,6 +63,14 @@ function SnackbarHost({ request: { message, action }, onDismiss }: SnackbarHostP
       <Snackbar message={message} action={action && { label: action.label, onPress: runAction }} />
     </View>
   );
+}
+
+function useBottomBarHeight(): number {
+  const routeName = useTopRouteName();
+  const { fontScale } = useWindowDimensions();
+  return routeName === 'Subscription'
+    ? SUBSCRIPTION_FOOTER_HEIGHT * Math.max(fontScale, 1)
+    : (BOTTOM_BAR_HEIGHTS[routeName] ?? DEFAULT_BOTTOM_BAR_HEIGHT);
 }
 
 function useTopRouteName(): string {

@@ -244,16 +244,16 @@ describe('result rows', () => {
     expect(screen.getAllByTestId('highlight')).toHaveLength(1);
   });
 
-  test('Brief mode expands only the first row', async () => {
+  test('Brief mode expands every row that has few hits', async () => {
     await launchApp({ files: { 'a.txt': 'apple', 'b.txt': 'apple', 'c.txt': 'apple' } });
     await pressRadio('Brief');
 
     await searchFor('apple');
 
-    expect(await screen.findAllByRole('button', { name: 'Show excerpts' })).toHaveLength(2);
+    expect(await screen.findAllByRole('button', { name: 'Hide excerpts' })).toHaveLength(3);
   });
 
-  test('the chevron expands a later row to all its snippets', async () => {
+  test('a later row with many hits is expanded by its chevron', async () => {
     await launchApp({ files: { ...LONG_FILE, 'apple.txt': 'apple' } });
     await pressRadio('Brief');
     await searchFor('apple');

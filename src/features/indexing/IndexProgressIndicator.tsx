@@ -37,7 +37,7 @@ export const IndexProgressIndicator = memo(function IndexProgressIndicator({
     >
       <View aria-hidden style={styles.content}>
         <View style={styles.header}>
-          <AppText variant="displayLarge" maxFontSizeMultiplier={1.3}>{`${percent}%`}</AppText>
+          <AppText variant="displayLarge">{`${percent}%`}</AppText>
           <JobStateBadge state={state} />
         </View>
         {fontSize < MIN_FONT_SIZE ? (

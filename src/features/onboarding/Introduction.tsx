@@ -32,7 +32,6 @@ export function Introduction() {
       <View style={styles.texts}>
         <Headline
           variant="headlineLarge"
-          maxFontSizeMultiplier={1.3}
           text={'Find any file by\u00a0the words\u00a0inside\u00a0it'}
           highlightedText={'words\u00a0inside'}
           style={styles.headline}

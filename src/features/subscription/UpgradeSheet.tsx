@@ -33,7 +33,7 @@ const FEATURE_PROMPTS: Record<PaidFeature, FeaturePrompt> = {
       `Put the newest of ${resultsPhrase} first, or keep only the PDFs.`,
     levelDescriptions: {
       standard: 'Sort and filter',
-      premium: 'Also unlimited viewing\nand search in results',
+      premium: 'Also unlimited viewing and search\u00a0in\u00a0results',
     },
   },
   searchInResults: {

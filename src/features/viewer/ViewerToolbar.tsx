@@ -10,20 +10,22 @@ import {
   iconSizes,
   MIN_TOUCH_TARGET,
   spacing,
+  useHasLargeText,
 } from '../../ui';
 
 interface ViewerToolbarProps {
-  /** The query, or a note about it. */
+  /** The query, or a note about it. With large text, the title takes its place. */
   readonly queryLabel: string | undefined;
   readonly children: ReactNode;
 }
 
 export function ViewerToolbar({ queryLabel, children }: ViewerToolbarProps) {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   return (
     <View style={styles.toolbar}>
       <View style={styles.title}>{children}</View>
-      {queryLabel !== undefined && (
+      {queryLabel !== undefined && !hasLargeText && (
         <View style={styles.query}>
           <Icon icon={Search} size={iconSizes.small} />
           <AppText color="onSurfaceVariant" numberOfLines={1} style={styles.shrinkingText}>

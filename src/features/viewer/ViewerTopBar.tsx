@@ -18,6 +18,7 @@ import {
   MIN_TOUCH_TARGET,
   PathText,
   TopAppBar,
+  useHasLargeText,
 } from '../../ui';
 import { formatDirectoryPath, formatSize } from '../../ui/format';
 
@@ -53,7 +54,8 @@ export function ViewerTopBar({ path, file }: ViewerTopBarProps) {
 
 function FileActionButtons({ file }: { readonly file: FileMetadata }) {
   const actions = useFileActions();
-  const hasShareButton = useWindowDimensions().width >= MIN_WIDTH_FOR_SHARE_BUTTON;
+  const hasLargeText = useHasLargeText();
+  const hasShareButton = useWindowDimensions().width >= MIN_WIDTH_FOR_SHARE_BUTTON && !hasLargeText;
   const shareAction = {
     icon: Share2,
     label: 'Share',

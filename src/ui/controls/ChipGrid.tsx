@@ -3,13 +3,21 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { spacing } from '../theme';
 
-/** The narrowest window in which a third of a group fits "PowerPoint" and its check mark. */
+/** The narrowest windows in which a column fits "PowerPoint" and its check mark, at font scale 1. */
 const MIN_THREE_COLUMN_WIDTH = 380;
+const MIN_TWO_COLUMN_WIDTH = 230;
 
-/** Three equal columns of `grid` chips, or two on a narrow screen or with large text. */
+function getColumnStyle(scaledWidth: number) {
+  if (scaledWidth < MIN_TWO_COLUMN_WIDTH) {
+    return styles.whole;
+  }
+  return scaledWidth < MIN_THREE_COLUMN_WIDTH ? styles.half : styles.third;
+}
+
+/** Three equal columns of `grid` chips, or fewer on a narrow screen or with large text. */
 export function ChipGrid({ children }: { readonly children: ReactNode }) {
   const { width, fontScale } = useWindowDimensions();
-  const columnStyle = width / fontScale < MIN_THREE_COLUMN_WIDTH ? styles.half : styles.third;
+  const columnStyle = getColumnStyle(width / fontScale);
   return (
     <View style={styles.grid}>
       {Children.map(children, (chip) => (
@@ -22,6 +30,7 @@ export function ChipGrid({ children }: { readonly children: ReactNode }) {
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.xs },
   cell: { paddingHorizontal: spacing.xs },
+  whole: { width: '100%' },
   half: { width: '50%' },
   third: { width: '33.33%' },
 });

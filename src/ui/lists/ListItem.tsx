@@ -15,6 +15,7 @@ import {
   iconSizes,
   MIN_TOUCH_TARGET,
   spacing,
+  useHasLargeText,
   type ColorToken,
 } from '../theme';
 import { useGroupItemStyle } from './ListGroup';
@@ -25,7 +26,7 @@ interface ListItemContentProps {
   /** `title`, `description` and `value` are each a string or an element. */
   readonly title: ReactNode;
   readonly description?: ReactNode;
-  /** Shown at the end of the row, before the chevron or the control. */
+  /** Shown before the chevron or the control. With large text, a string moves below the title. */
   readonly value?: ReactNode;
   readonly icon?: LucideIcon;
   /** An element instead of `icon`, such as a badge. */
@@ -116,6 +117,7 @@ function ListItemContent({
   const styles = useStyles();
   const Control = control && CONTROLS[control];
   const isControlLeading = control === 'radio' && !icon;
+  const isValueBelow = useHasLargeText() && typeof value === 'string';
   return (
     <>
       {isControlLeading && <Radio isChecked={isChecked} />}
@@ -127,10 +129,13 @@ function ListItemContent({
         <TextSlot color="onSurfaceVariant" style={styles.text}>
           {description}
         </TextSlot>
+        {isValueBelow && <TextSlot color="onSurfaceVariant">{value}</TextSlot>}
       </View>
-      <TextSlot color="onSurfaceVariant" style={styles.value}>
-        {value}
-      </TextSlot>
+      {!isValueBelow && (
+        <TextSlot color="onSurfaceVariant" style={styles.value}>
+          {value}
+        </TextSlot>
+      )}
       {hasChevron && (
         <View style={styles.chevron}>
           <Icon icon={ChevronRight} size={iconSizes.medium} />

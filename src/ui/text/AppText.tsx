@@ -1,6 +1,6 @@
 import { Text, type TextProps } from 'react-native';
 
-import { typography, useTheme, type ColorToken, type TextVariant } from '../theme';
+import { MAX_FONT_SCALES, typography, useTheme, type ColorToken, type TextVariant } from '../theme';
 
 export interface AppTextProps extends TextProps {
   readonly variant?: TextVariant;
@@ -14,5 +14,11 @@ export function AppText({
   ...textProps
 }: AppTextProps) {
   const { colors } = useTheme();
-  return <Text {...textProps} style={[typography[variant], { color: colors[color] }, style]} />;
+  return (
+    <Text
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
+      {...textProps}
+      style={[typography[variant], { color: colors[color] }, style]}
+    />
+  );
 }

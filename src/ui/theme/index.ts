@@ -1,6 +1,6 @@
+export * from './breakpoints';
 export type { ColorPair, ColorToken } from './colors';
 export * from './dimensions';
 export * from './motion';
 export * from './typography';
-export * from './useIsCompact';
 export * from './useTheme';

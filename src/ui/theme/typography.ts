@@ -43,6 +43,15 @@ export const typography = {
 
 export type TextVariant = keyof typeof typography;
 
+/** Headings grow less than body text, so that their longest words still fit on a line. */
+export const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  displayLarge: 1.3,
+  headlineLarge: 1.2,
+  headlineMedium: 1.3,
+  headlineSmall: 1.6,
+  titleLarge: 1.5,
+};
+
 /** Returns weight 600 of the typeface of `variant`. */
 export function getSemiBoldFontFamily(variant: TextVariant): FontFamily {
   switch (typography[variant].fontFamily) {

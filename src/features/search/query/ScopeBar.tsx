@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { AppText, Breadcrumb, Button, gutters, spacing } from '../../../ui';
+import { AppText, Breadcrumb, Button, gutters, spacing, useHasLargeText } from '../../../ui';
 import { useSearchSession, useSearchState } from '../SearchSessionContext';
 
 /** The chain of queries of a search in results. Renders nothing outside one. */
@@ -8,6 +8,7 @@ export function ScopeBar() {
   const { returnToResults } = useSearchSession();
   const resultStack = useSearchState((state) => state.resultStack);
   const isScoped = useSearchState((state) => state.scopeDepth > 0);
+  const hasLargeText = useHasLargeText();
   if (!isScoped) {
     return null;
   }
@@ -18,7 +19,11 @@ export function ScopeBar() {
   }));
   return (
     <View style={styles.bar}>
-      <AppText color="onSurfaceVariant">Within</AppText>
+      {!hasLargeText && (
+        <AppText color="onSurfaceVariant" style={styles.label}>
+          Within
+        </AppText>
+      )}
       <Breadcrumb
         variant="query"
         segments={segments}
@@ -40,7 +45,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     marginTop: -spacing.xs,
     paddingBottom: spacing.xs,
-    paddingStart: gutters.row,
     paddingEnd: spacing.sm,
   },
+  label: { paddingStart: gutters.row, paddingEnd: spacing.xs },
 });

@@ -15,6 +15,7 @@ import {
   RipplePressable,
   spacing,
   typography,
+  useHasLargeText,
   useTheme,
 } from '../../../ui';
 import { useSearchSession, useSearchState } from '../SearchSessionContext';
@@ -33,6 +34,8 @@ export function SearchBar({ inputRef }: SearchBarProps) {
   const isScoped = useSearchState((state) => state.scopeDepth > 0);
   const [isFocused, setIsFocused] = useState(false);
   const label = isScoped ? 'Search in these results' : 'Search inside your files';
+  const shortLabel = isScoped ? 'Search results' : 'Search files';
+  const placeholder = useHasLargeText() ? shortLabel : label;
 
   // System Back hides the keyboard but keeps the focus, and then `focus()` would not reopen it.
   useEffect(() => {
@@ -52,7 +55,7 @@ export function SearchBar({ inputRef }: SearchBarProps) {
           ref={inputRef}
           role="searchbox"
           aria-label={label}
-          placeholder={label}
+          placeholder={placeholder}
           placeholderTextColor={colors.onSurfaceVariant}
           cursorColor={colors.primary}
           value={text}

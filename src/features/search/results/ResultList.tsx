@@ -67,8 +67,8 @@ export function ResultList({
           mode={mode}
           selection={selection}
           isSelecting={isSelecting}
-          // Only the first row starts expanded, because 20 snippets fill several screens.
-          isExpanded={isExpandedByFileId.get(item.fileId) ?? index === 0}
+          isFirst={index === 0}
+          isExpandedByUser={isExpandedByFileId.get(item.fileId)}
           onExpandedChange={setRowExpanded}
         />
       )}

@@ -13,14 +13,18 @@ import { ResultSummary } from './ResultSummary';
 import { useHitCount } from './rowQueries';
 import { SnippetList } from './SnippetList';
 
+/** A later row with more hits starts collapsed, so that it does not fill several screens. */
+const MAX_INITIALLY_EXPANDED_HIT_COUNT = 5;
+
 interface ResultRowProps {
   readonly item: ResultItem;
   readonly resultSet: ResultSet;
   readonly mode: ResultMode;
   readonly selection: FileSelection;
   readonly isSelecting: boolean;
-  /** Applies only in Brief mode. */
-  readonly isExpanded: boolean;
+  readonly isFirst: boolean;
+  /** `undefined` until the user presses the row's chevron. */
+  readonly isExpandedByUser: boolean | undefined;
   readonly onExpandedChange: (fileId: number, isExpanded: boolean) => void;
 }
 
@@ -30,7 +34,8 @@ export const ResultRow = memo(function ResultRow({
   mode,
   selection,
   isSelecting,
-  isExpanded,
+  isFirst,
+  isExpandedByUser,
   onExpandedChange,
 }: ResultRowProps) {
   const styles = useStyles();
@@ -38,7 +43,8 @@ export const ResultRow = memo(function ResultRow({
   const isSelected = useIsFileSelected(selection, item.path);
   const hitCount = useHitCount(resultSet, item);
   const isExpandable = mode === 'brief' && item.snippet !== null;
-  const hasSnippetList = isExpandable && isExpanded;
+  const hasFewHits = hitCount !== null && hitCount <= MAX_INITIALLY_EXPANDED_HIT_COUNT;
+  const isExpanded = isExpandable && (isExpandedByUser ?? (isFirst || hasFewHits));
 
   function handlePress(target: { mode: ResultMode; hitIndex?: number }): void {
     if (isSelecting) {
@@ -59,7 +65,7 @@ export const ResultRow = memo(function ResultRow({
       <ResultSummary
         item={item}
         hitCount={hitCount}
-        hasSnippet={!hasSnippetList}
+        hasSnippet={!isExpanded}
         hasEndControl={isSelecting || isExpandable}
         isChecked={isSelecting ? isSelected : undefined}
         onPress={() => handlePress({ mode })}
@@ -75,7 +81,7 @@ export const ResultRow = memo(function ResultRow({
           />
         </View>
       )}
-      {hasSnippetList && (
+      {isExpanded && (
         <SnippetList
           item={item}
           resultSet={resultSet}

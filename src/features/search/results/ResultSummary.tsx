@@ -16,6 +16,7 @@ import {
   RipplePressable,
   SKIP_REASON_ICONS,
   spacing,
+  useHasLargeText,
 } from '../../../ui';
 import { formatSnippet, trimPartialWords } from '../../../ui/format';
 import { describeResult } from './describeResult';
@@ -43,6 +44,7 @@ export function ResultSummary({
   ...pressHandlers
 }: ResultSummaryProps) {
   const volumes = useVolumes();
+  const hasLargeText = useHasLargeText();
   const currentTimeMs = useRuntime().services.clock.getCurrentTimeMs();
   const context = { hitCount, volumes, currentTimeMs };
   const { hitLabel, directory, details, note } = describeResult(item, context);
@@ -62,7 +64,7 @@ export function ResultSummary({
       <View style={styles.header}>
         <FileTypeBadge fileName={item.name} />
         <View style={styles.titles}>
-          <View style={styles.nameLine}>
+          <View style={!hasLargeText && styles.nameLine}>
             <FileNameText name={item.name} highlights={item.nameHighlights} />
             <AppText variant="labelMedium" color="primary" style={styles.hitLabel}>
               {hitLabel}

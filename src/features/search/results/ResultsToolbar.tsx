@@ -22,6 +22,7 @@ import {
   radii,
   RipplePressable,
   spacing,
+  useHasLargeText,
   useIsCompact,
 } from '../../../ui';
 import { formatCount, formatNumber, formatPageLabel } from '../../../ui/format';
@@ -110,7 +111,8 @@ interface SearchInResultsButtonProps {
 
 function SearchInResultsButton({ resultCount, onFocusField }: SearchInResultsButtonProps) {
   const styles = useStyles();
-  const label = getScopeButtonLabel(resultCount, useIsCompact());
+  const isCompact = useIsCompact();
+  const label = useHasLargeText() ? null : getScopeButtonLabel(resultCount, isCompact);
   const { narrowScope } = useSearchSession();
   const { isAllowed, requireFeature } = useFeatureGate('searchInResults');
   const isDisabled = resultCount === 0;

@@ -1,4 +1,4 @@
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { SearchQuery } from '../../../engine/query/SearchQuery';
 import {
@@ -9,10 +9,8 @@ import {
   radii,
   RipplePressable,
   spacing,
+  useHasLargeText,
 } from '../../../ui';
-
-/** Above this font scale, each card takes a whole row. */
-const MAX_TWO_COLUMN_FONT_SCALE = 1.3;
 
 type ExampleQuery = Pick<SearchQuery, 'text' | 'syntax'>;
 
@@ -56,7 +54,7 @@ interface SyntaxExampleCardsProps {
 
 export function SyntaxExampleCards({ onSelect }: SyntaxExampleCardsProps) {
   const styles = useStyles();
-  const isSingleColumn = useWindowDimensions().fontScale > MAX_TWO_COLUMN_FONT_SCALE;
+  const isSingleColumn = useHasLargeText();
   return (
     <View style={styles.grid}>
       {EXAMPLES.map(({ title, query, snippet, hits }) => (

@@ -26,6 +26,8 @@ const MODE_OPTIONS = [
 
 const OUTER_RADIUS = MIN_TOUCH_TARGET / 2;
 const MAX_LARGE_LABEL_LENGTH = 10;
+/** At a larger scale, the position would wrap between the mode switch and the arrows. */
+const MAX_LABEL_SCALE = 1.3;
 
 interface HitArrowsProps {
   readonly documentHits: DocumentHits;
@@ -78,6 +80,7 @@ function HitArrows({ documentHits: { hits, status }, hitIndex, onSelectHit }: Hi
     <>
       <AppText
         variant={label.length > MAX_LARGE_LABEL_LENGTH ? 'labelLarge' : 'titleMedium'}
+        maxFontSizeMultiplier={MAX_LABEL_SCALE}
         style={styles.position}
       >
         {label}
