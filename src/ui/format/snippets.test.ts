@@ -76,3 +76,9 @@ test.each([
 test('a snippet that is not clipped keeps its first and last words', () => {
   expect(trimPartialWords(buildSnippet('a deposit of')).text).toBe('a deposit of');
 });
+
+test('a hit that ends inside a run of tabs is followed by one separator', () => {
+  const snippet = buildSnippet('2023\t\tpaid', { highlights: [{ start: 0, end: 5 }] });
+
+  expect(formatSnippet(snippet).text).toBe('2023 · paid');
+});

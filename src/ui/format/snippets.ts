@@ -83,7 +83,10 @@ export function formatSnippet(snippet: SnippetContent): Pick<Snippet, 'text' | '
     shiftRanges(snippet.highlights, -indentLength),
   )) {
     const start = text.length;
-    text += collapseWhitespace(segment.text, isTable);
+    // A pattern's hit can end inside a run of tabs, which is still one separator.
+    const isAfterSeparator =
+      isTable && segment.highlightIndex === null && text.endsWith(DETAIL_SEPARATOR);
+    text += collapseWhitespace(isAfterSeparator ? segment.text.trimStart() : segment.text, isTable);
     if (segment.highlightIndex !== null) {
       highlights.push({ start, end: text.length });
     }
