@@ -38,8 +38,7 @@ export default defineConfig<DisplayOptions>({
   },
   projects: [
     { name: 'browser', testDir: 'test/browser' },
-    { name: 'light', testDir: SCREENSHOT_DIRECTORY },
-    { name: 'dark', testDir: SCREENSHOT_DIRECTORY, use: { colorScheme: 'dark' } },
+    { name: 'light-and-dark', testDir: SCREENSHOT_DIRECTORY },
     {
       name: 'compact',
       testDir: SCREENSHOT_DIRECTORY,

@@ -3,7 +3,7 @@
 import { expect, type Page } from '@playwright/test';
 import { readFileSync } from 'node:fs';
 
-import { DARK_COLORS, LIGHT_COLORS, type Colors } from '../../src/ui/theme/colors';
+import { DARK_COLORS, LIGHT_COLORS, type Colors, type ColorToken } from '../../src/ui/theme/colors';
 import { fontFamilies, typography } from '../../src/ui/theme/typography';
 import { test } from '../browser/support/appFixture';
 import { getEntryRow, openExplorer } from '../browser/support/explorerSteps';
@@ -15,6 +15,10 @@ const BADGE_EXTENSIONS = ['pdf', 'docx', 'xlsx', 'pptx', 'epub', 'odt', 'html', 
 
 function getAssetUrl(fileName: string): string {
   return `data:image/png;base64,${readFileSync(`assets/${fileName}`, 'base64')}`;
+}
+
+function getCssColor(token: ColorToken): string {
+  return `light-dark(${LIGHT_COLORS[token]}, ${DARK_COLORS[token]})`;
 }
 
 function renderAdaptiveIcon(size: number, radius = '50%'): string {
@@ -38,11 +42,11 @@ function renderRow(...items: string[]): string {
 
 /** Covers the app, whose fonts stay loaded. */
 async function showSpecimen(page: Page, ...elements: string[]): Promise<void> {
-  const colors = test.info().project.use.colorScheme === 'dark' ? DARK_COLORS : LIGHT_COLORS;
   await page.evaluate(
     (html) => document.body.insertAdjacentHTML('beforeend', html),
     `<div style="position: fixed; inset: 0; align-content: center; padding: 0 28px;
-      color: ${colors.onSurface}; background: ${colors.surfaceContainer}">${elements.join('')}</div>`,
+      color-scheme: light dark; color: ${getCssColor('onSurface')};
+      background: ${getCssColor('surfaceContainer')}">${elements.join('')}</div>`,
   );
 }
 

@@ -1,8 +1,8 @@
 import { expect } from '@playwright/test';
 import { mkdirSync } from 'node:fs';
 
-import type { RoutedCall } from '../../dev/server/createPortRouter';
 import { FileOperationError } from '../../src/ports/FileSystem';
+import type { RoutedCall } from '../adapters/createRemoteServices';
 import { test } from '../browser/support/appFixture';
 import { getEntryRow, openExplorer, selectFiles } from '../browser/support/explorerSteps';
 import { failCalls, holdCalls } from '../browser/support/interceptCalls';

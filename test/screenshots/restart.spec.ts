@@ -5,11 +5,13 @@ import { failCalls } from '../browser/support/interceptCalls';
 import { captureScreen } from './captureScreen';
 
 // Without the app fixture, which fails a test in which React logs an error.
-test('failed launch', async ({ page }) => {
-  await failCalls(page, () => true, new DatabaseError('other', 'unable to open database file'));
+for (const errorCode of ['disk-full', 'other'] as const) {
+  test(`failed launch: ${errorCode}`, async ({ page }) => {
+    await failCalls(page, () => true, new DatabaseError(errorCode, 'Injected failure'));
 
-  await page.goto('/');
+    await page.goto('/');
 
-  await expect(page.getByRole('button', { name: 'Restart' })).toBeVisible();
-  await captureScreen(page, 'restart');
-});
+    await expect(page.getByRole('button', { name: 'Restart' })).toBeVisible();
+    await captureScreen(page, `restart-${errorCode}`);
+  });
+}

@@ -64,7 +64,7 @@ test('search in results @main', async ({ page, launchApp }) => {
   await launchApp({ level: 'premium' });
   await searchFor(page, 'deposit');
   await pressButton(page, 'Search in results');
-  await expect(page.getByText('Within', { exact: true })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Exit search in results' })).toBeVisible();
   await captureScreen(page, '05d-search-in-results-start');
 
   await searchFor(page, 'refund');

@@ -4,7 +4,7 @@
  * large text less.
  */
 
-import type { Page } from '@playwright/test';
+import type { Page, Route } from '@playwright/test';
 
 /** Returns the source of an expression that gives the scaled style for the `props` in scope. */
 function buildScaledStyleSource(fontScale: number): string {
@@ -23,16 +23,21 @@ function replaceSource(bundle: string, pattern: RegExp, replacement: string): st
   return bundle.replaceAll(pattern, replacement);
 }
 
+async function serveScaledBundle(route: Route, fontScale: number): Promise<void> {
+  const bundle = await (await route.fetch({ timeout: 0 })).text();
+  // `Dimensions`, and then the style arrays of `Text` and `TextInput`.
+  const scaledBundle = replaceSource(bundle, /fontScale: 1,/g, `fontScale: ${fontScale},`);
+  const body = replaceSource(
+    scaledBundle,
+    /props\.style, (?=selectable === true|caretHidden)/g,
+    `props.style, ${buildScaledStyleSource(fontScale)}, `,
+  );
+  await route.fulfill({ body, contentType: 'text/javascript; charset=utf-8' });
+}
+
+/** Applies to the next page load only, because a standing route slows every request. */
 export async function emulateFontScale(page: Page, fontScale: number): Promise<void> {
-  await page.route('**/index.ts.bundle?*', async (route) => {
-    const bundle = await (await route.fetch({ timeout: 0 })).text();
-    // `Dimensions`, and then the style arrays of `Text` and `TextInput`.
-    const scaledBundle = replaceSource(bundle, /fontScale: 1,/g, `fontScale: ${fontScale},`);
-    const body = replaceSource(
-      scaledBundle,
-      /props\.style, (?=selectable === true|caretHidden)/g,
-      `props.style, ${buildScaledStyleSource(fontScale)}, `,
-    );
-    await route.fulfill({ body, contentType: 'text/javascript; charset=utf-8' });
+  await page.route('**/index.ts.bundle?*', (route) => serveScaledBundle(route, fontScale), {
+    times: 1,
   });
 }

@@ -3,7 +3,7 @@
 import type { Page, Route } from '@playwright/test';
 import * as devalue from 'devalue';
 
-import type { RoutedCall } from '../../../dev/server/createPortRouter';
+import type { RoutedCall } from '../../adapters/createRemoteServices';
 
 type CallPredicate = (call: RoutedCall) => boolean;
 

@@ -2,7 +2,7 @@
 
 import { expect, type Page } from '@playwright/test';
 
-import type { RoutedCall } from '../../../dev/server/createPortRouter';
+import type { RoutedCall } from '../../adapters/createRemoteServices';
 import { pressButton } from './pageSteps';
 
 export async function chooseSyntax(page: Page, syntaxLabel: string): Promise<void> {

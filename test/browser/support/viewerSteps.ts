@@ -2,7 +2,7 @@
 
 import { expect, type Locator, type Page } from '@playwright/test';
 
-import type { RoutedCall } from '../../../dev/server/createPortRouter';
+import type { RoutedCall } from '../../adapters/createRemoteServices';
 import { getResult, searchFor } from './pageSteps';
 
 export async function openResult(page: Page, queryText: string, fileName: string): Promise<void> {
