@@ -1,9 +1,9 @@
 /** The browser preview's entry point: the same app, on the Node adapters and a simulated phone. */
 
 import { registerApp } from '../src/application/registerApp';
+import { connectToServicesServer } from './browser/connectToServicesServer';
 import { createBrowserDatePicker } from './browser/createBrowserDatePicker';
 import { createEscapeKeyBackButton } from './browser/createEscapeKeyBackButton';
-import { createRemoteServices } from './browser/createRemoteServices';
 import { mountControls } from './browser/mountControls';
 import { restoreFakePhone } from './browser/restoreFakePhone';
 
@@ -16,7 +16,7 @@ const fakePhone = restoreFakePhone();
 mountControls(fakePhone);
 
 registerApp({
-  ...createRemoteServices(`http://127.0.0.1:${servicesPort}`),
+  ...connectToServicesServer(`http://127.0.0.1:${servicesPort}`),
   ...fakePhone.services,
   backButton: createEscapeKeyBackButton(),
   datePicker: createBrowserDatePicker(),

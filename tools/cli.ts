@@ -4,15 +4,11 @@ import { parseArgs } from 'node:util';
 
 import { printExtractedText } from './cli/printExtractedText';
 import { printFiles } from './cli/printFiles';
-import {
-  resolveDirectory,
-  resolveExistingIndex,
-  resolvePath,
-  resolveWritableIndex,
-} from './cli/resolveArguments';
+import { resolveExistingIndex, resolveWritableIndex } from './cli/resolveIndexPath';
 import { serveSearchRequests } from './cli/serveSearchRequests';
 import { updateIndex } from './cli/updateIndex';
-import { runCommand, UsageError } from './runCommand';
+import { resolveDirectory, resolvePath } from './support/resolveArguments';
+import { runCommand, UsageError } from './support/runCommand';
 
 const USAGE = `Usage: npm run -s cli -- COMMAND
   index --database FILE DIRECTORY   Build or update the index

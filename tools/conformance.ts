@@ -1,21 +1,20 @@
 /** Indexes a directory of documents, and checks the index against its `expected.jsonl`. */
 
-import { existsSync, mkdtempSync, readFileSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { existsSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { parseArgs } from 'node:util';
 
 import * as v from 'valibot';
 
 import type { Engine } from '../src/engine/Engine';
-import { createDefaultIndexSettings } from '../src/engine/indexing/IndexSettings';
-import { runJobToCompletion } from '../src/engine/indexing/runJobToCompletion';
 import { DEFAULT_TOKEN_GAP } from '../src/engine/query/SearchQuery';
 import { DEFAULT_SORT, EMPTY_FILTER } from '../src/engine/search/ResultView';
 import type { ResultItem, SearchEngine } from '../src/engine/search/SearchEngine';
-import { resolveDirectory } from './cli/resolveArguments';
-import { runWithEngine } from './cli/runWithEngine';
-import { runCommand, UsageError } from './runCommand';
+import { buildIndex } from './support/buildIndex';
+import { createTemporaryDirectory } from './support/createTemporaryDirectory';
+import { resolveDirectory } from './support/resolveArguments';
+import { runCommand, UsageError } from './support/runCommand';
+import { runWithEngine } from './support/runWithEngine';
 
 const MIN_PASS_PERCENTAGE = 97;
 
@@ -44,10 +43,12 @@ type CheckOutcome = string | null;
 async function checkConformance(): Promise<void> {
   const rootPath = resolveDirectory(parseArgs({ allowPositionals: true }).positionals[0]);
   const expectations = readExpectations(join(rootPath, 'expected.jsonl'));
+  const indexPath = join(createTemporaryDirectory(), 'index.db');
   let checkCount = 0;
   let passCount = 0;
 
-  await runWithIndex(rootPath, async (engine) => {
+  await runWithEngine({ indexPath, volumePaths: [rootPath] }, async (engine) => {
+    await buildIndex(engine, rootPath);
     for (const expectation of expectations) {
       for await (const miss of checkFile(engine, join(rootPath, expectation.path), expectation)) {
         checkCount += 1;
@@ -84,20 +85,6 @@ function readExpectations(path: string): Expectation[] {
     throw new UsageError(`${path} is missing or empty`);
   }
   return expectations;
-}
-
-async function runWithIndex(rootPath: string, task: (engine: Engine) => Promise<void>) {
-  const indexDirectory = mkdtempSync(join(tmpdir(), 'conformance-'));
-  const options = { indexPath: join(indexDirectory, 'index.db'), volumePaths: [rootPath] };
-  try {
-    await runWithEngine(options, async (engine) => {
-      await engine.indexer.applySettings(createDefaultIndexSettings([rootPath]));
-      await runJobToCompletion(engine.indexer, 'update');
-      await task(engine);
-    });
-  } finally {
-    rmSync(indexDirectory, { recursive: true, force: true });
-  }
 }
 
 async function* checkFile(

@@ -6,12 +6,8 @@ import { basename, dirname, join, normalize } from 'node:path';
 import { isWithinDirectory } from '../../src/engine/paths';
 import type { ConnectionRole, Database, DatabaseName } from '../../src/ports/Database';
 import type { EngineServices } from '../../src/ports/Services';
-import { invokePort, type PortCall, type PortOutcome } from '../../test/adapters/remotePort';
-
-export interface RoutedCall extends PortCall {
-  /** A key of `EngineServices`, or the name that `openDatabase` returned. */
-  readonly portName: string;
-}
+import type { RoutedCall } from '../../test/adapters/createRemoteServices';
+import { invokePort, type PortOutcome } from '../../test/adapters/remotePort';
 
 /** The SQL statements that take the path of another file. */
 const FILE_ACCESS_SQL = /\bATTACH\b|\bVACUUM\b[^;]*\bINTO\b/i;

@@ -7,7 +7,7 @@ import { join, resolve } from 'node:path';
 import { parseArgs } from 'node:util';
 
 import { createNodeEngineServices } from '../../test/adapters/createNodeEngineServices';
-import { runCommand, UsageError } from '../../tools/runCommand';
+import { runCommand, UsageError } from '../../tools/support/runCommand';
 import { writeSampleVolumes } from '../samples/writeSampleVolumes';
 import { startServicesServer } from './startServicesServer';
 

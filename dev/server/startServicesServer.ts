@@ -6,7 +6,8 @@ import { text } from 'node:stream/consumers';
 import * as devalue from 'devalue';
 
 import type { EngineServices } from '../../src/ports/Services';
-import { createPortRouter, type RoutedCall } from './createPortRouter';
+import type { RoutedCall } from '../../test/adapters/createRemoteServices';
+import { createPortRouter } from './createPortRouter';
 
 interface ServicesServerOptions {
   readonly services: EngineServices;

@@ -68,10 +68,10 @@ export function createWorkerPort(modulePath: string, workerData?: unknown): Work
 }
 
 export function serveWorkerPort(port: object | Promise<object>): void {
-  async function answerCall({ callId, call }: CallMessage): Promise<void> {
+  async function handleCall({ callId, call }: CallMessage): Promise<void> {
     const outcome = await invokePort(await port, call);
     parentPort?.postMessage({ callId, outcome } satisfies OutcomeMessage);
   }
 
-  parentPort?.on('message', (message: CallMessage) => void answerCall(message));
+  parentPort?.on('message', (message: CallMessage) => void handleCall(message));
 }

@@ -1,14 +1,11 @@
 /** `npm run check:android`: checks the phone build offline, and without the Android SDK. */
 
-import { join } from 'node:path';
-
+import { REPOSITORY_DIRECTORY } from '../support/runProcess';
 import { exportBundle } from './exportBundle';
 import { findBundleViolations } from './findBundleViolations';
 import { findHermesViolations } from './findHermesViolations';
 import { findProjectViolations } from './findProjectViolations';
 import { generateNativeProject } from './generateNativeProject';
-
-const REPOSITORY_DIRECTORY = join(__dirname, '../..');
 
 function reportViolations(checkName: string, violations: readonly string[]): void {
   console.log(`${violations.length === 0 ? 'PASS' : 'FAIL'} ${checkName}`);

@@ -1,8 +1,8 @@
 import { cpSync, existsSync, readFileSync, symlinkSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { runExpo } from './runExpo';
-import { withTemporaryDirectory } from './withTemporaryDirectory';
+import { createTemporaryDirectory } from '../support/createTemporaryDirectory';
+import { runExpo } from '../support/runExpo';
 
 /** `expo prebuild` writes into its project directory, so it runs on a copy of these. */
 const PREBUILD_INPUTS = [
@@ -48,27 +48,26 @@ export function generateNativeProject(
   repositoryDirectory: string,
   hasFirebaseFile: boolean,
 ): NativeProject {
-  return withTemporaryDirectory((projectDirectory) => {
-    for (const name of PREBUILD_INPUTS) {
-      cpSync(join(repositoryDirectory, name), join(projectDirectory, name), { recursive: true });
-    }
-    symlinkSync(join(repositoryDirectory, 'node_modules'), join(projectDirectory, 'node_modules'));
-    if (hasFirebaseFile) {
-      // Prebuild only copies the file. Gradle is the first to read it.
-      writeFileSync(join(projectDirectory, 'google-services.json'), '{}');
-    }
-    runExpo('expo', ['prebuild', '--no-install', '--platform', 'android'], projectDirectory);
+  const projectDirectory = createTemporaryDirectory();
+  for (const name of PREBUILD_INPUTS) {
+    cpSync(join(repositoryDirectory, name), join(projectDirectory, name), { recursive: true });
+  }
+  symlinkSync(join(repositoryDirectory, 'node_modules'), join(projectDirectory, 'node_modules'));
+  if (hasFirebaseFile) {
+    // Prebuild only copies the file. Gradle is the first to read it.
+    writeFileSync(join(projectDirectory, 'google-services.json'), '{}');
+  }
+  runExpo('expo', ['prebuild', '--no-install', '--platform', 'android'], projectDirectory);
 
-    const appDirectory = join(projectDirectory, 'android/app');
-    return {
-      hasFirebaseFile,
-      appManifestXml: readFileSync(join(appDirectory, MANIFEST_PATH), 'utf8'),
-      dataExtractionRulesXml: readOptionalFile(
-        join(appDirectory, 'src/main/res/xml/data_extraction_rules.xml'),
-      ),
-      libraries: listAutolinkedLibraries(projectDirectory),
-    };
-  });
+  const appDirectory = join(projectDirectory, 'android/app');
+  return {
+    hasFirebaseFile,
+    appManifestXml: readFileSync(join(appDirectory, MANIFEST_PATH), 'utf8'),
+    dataExtractionRulesXml: readOptionalFile(
+      join(appDirectory, 'src/main/res/xml/data_extraction_rules.xml'),
+    ),
+    libraries: listAutolinkedLibraries(projectDirectory),
+  };
 }
 
 function listAutolinkedLibraries(projectDirectory: string): NativeLibrary[] {

@@ -2,10 +2,10 @@
 
 import { join } from 'node:path';
 
-import { runCommand } from './runCommand';
-import { withTemporaryDirectory } from './withTemporaryDirectory';
+import { createTemporaryDirectory } from '../support/createTemporaryDirectory';
+import { REPOSITORY_DIRECTORY, runProcess } from '../support/runProcess';
 
-const MODULE_DIRECTORY = join(__dirname, '../../modules/file-access');
+const MODULE_DIRECTORY = join(REPOSITORY_DIRECTORY, 'modules/file-access');
 const SOURCE_DIRECTORIES = [
   'android/src/main/java/app/filecontentsearch/fileaccess/jvm',
   'jvm-tests',
@@ -14,13 +14,11 @@ const SOURCE_DIRECTORIES = [
 /** Android 11 has Java 8's file and stream methods, and lacks most later ones. */
 const COMPILER_OPTIONS = ['-Xjdk-release=1.8', '-Werror', '-include-runtime'];
 
-withTemporaryDirectory((outputDirectory) => {
-  const jarPath = join(outputDirectory, 'tests.jar');
-  runCommand('kotlinc', [...SOURCE_DIRECTORIES, ...COMPILER_OPTIONS, '-d', jarPath], {
-    workingDirectory: MODULE_DIRECTORY,
-  });
-  // The JVM encodes file names in the locale's charset, and Android always uses UTF-8.
-  process.stdout.write(
-    runCommand('java', ['-jar', jarPath], { environment: { LC_ALL: 'C.UTF-8' } }),
-  );
+const jarPath = join(createTemporaryDirectory(), 'tests.jar');
+runProcess('kotlinc', [...SOURCE_DIRECTORIES, ...COMPILER_OPTIONS, '-d', jarPath], {
+  workingDirectory: MODULE_DIRECTORY,
 });
+// The JVM encodes file names in the locale's charset, and Android always uses UTF-8.
+process.stdout.write(
+  runProcess('java', ['-jar', jarPath], { environment: { LC_ALL: 'C.UTF-8' } }).stdout,
+);

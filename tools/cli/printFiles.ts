@@ -1,4 +1,4 @@
-import { runWithEngine } from './runWithEngine';
+import { runWithEngine } from '../support/runWithEngine';
 
 export function printFiles(indexPath: string): Promise<void> {
   return runWithEngine({ indexPath, volumePaths: [] }, async ({ indexReader }) => {

@@ -4,8 +4,8 @@ import * as v from 'valibot';
 
 import { QueryError } from '../../src/engine/query/QueryError';
 import type { SearchEngine } from '../../src/engine/search/SearchEngine';
-import { answerSearchRequest, searchRequestSchema } from './answerSearchRequest';
-import { runWithEngine } from './runWithEngine';
+import { runWithEngine } from '../support/runWithEngine';
+import { runSearchRequest, searchRequestSchema } from './runSearchRequest';
 
 const requestLineSchema = v.pipe(v.string(), v.trim(), v.parseJson(), searchRequestSchema);
 
@@ -14,19 +14,19 @@ export function serveSearchRequests(indexPath: string): Promise<void> {
   return runWithEngine({ indexPath, volumePaths: [] }, async ({ searchEngine }) => {
     for await (const line of createInterface({ input: process.stdin, crlfDelay: Infinity })) {
       if (line.trim() !== '') {
-        console.log(JSON.stringify(await answerLine(searchEngine, line)));
+        console.log(JSON.stringify(await handleRequestLine(searchEngine, line)));
       }
     }
   });
 }
 
-async function answerLine(searchEngine: SearchEngine, line: string): Promise<object> {
+async function handleRequestLine(searchEngine: SearchEngine, line: string): Promise<object> {
   const request = v.safeParse(requestLineSchema, line);
   if (!request.success) {
     return { error: 'invalid-request', message: v.summarize(request.issues) };
   }
   try {
-    return await answerSearchRequest(searchEngine, request.output);
+    return await runSearchRequest(searchEngine, request.output);
   } catch (error) {
     if (error instanceof QueryError) {
       return { error: error.code };

@@ -24,7 +24,7 @@ export const searchRequestSchema = v.object({
 
 type SearchRequest = v.InferOutput<typeof searchRequestSchema>;
 
-export async function answerSearchRequest(searchEngine: SearchEngine, request: SearchRequest) {
+export async function runSearchRequest(searchEngine: SearchEngine, request: SearchRequest) {
   const startTimeMs = performance.now();
   const { text, syntax, caseSensitive, directoryPrefix } = request;
   const query = { text, syntax, caseSensitive, maxTokenGap: DEFAULT_TOKEN_GAP };

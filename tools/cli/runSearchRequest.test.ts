@@ -2,7 +2,7 @@ import * as v from 'valibot';
 
 import { addCleanup } from '../../test/support/cleanup';
 import { createIndexedEngine } from '../../test/support/createIndexedEngine';
-import { answerSearchRequest, searchRequestSchema } from './answerSearchRequest';
+import { runSearchRequest, searchRequestSchema } from './runSearchRequest';
 
 test('a response is partial if the timeout of a pattern expires before a hit count', async () => {
   const { engine } = await createIndexedEngine({ 'a.txt': 'fox' });
@@ -10,7 +10,7 @@ test('a response is partial if the timeout of a pattern expires before a hit cou
   addCleanup(() => timeout.mockRestore());
   const request = v.parse(searchRequestSchema, { text: 'f.x', syntax: 'regex' });
 
-  const response = await answerSearchRequest(engine.searchEngine, request);
+  const response = await runSearchRequest(engine.searchEngine, request);
 
   expect(response).toMatchObject({ totalCount: 1, isPartial: true, items: [{ hitCount: null }] });
 });

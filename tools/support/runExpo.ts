@@ -1,4 +1,4 @@
-import { runCommand } from './runCommand';
+import { runProcess } from './runProcess';
 
 const OFFLINE_ENVIRONMENT = { CI: '1', EXPO_NO_TELEMETRY: '1', EXPO_OFFLINE: '1' };
 
@@ -8,8 +8,8 @@ export function runExpo(
   args: readonly string[],
   projectDirectory: string,
 ): string {
-  return runCommand('npx', ['--no', '--', command, ...args], {
+  return runProcess('npx', ['--no', '--', command, ...args], {
     workingDirectory: projectDirectory,
     environment: OFFLINE_ENVIRONMENT,
-  });
+  }).stdout;
 }

@@ -1,25 +1,10 @@
 import { closeSync, openSync, readSync, statSync } from 'node:fs';
-import { resolve } from 'node:path';
 
-import { UsageError } from '../runCommand';
+import { resolvePath } from '../support/resolveArguments';
+import { UsageError } from '../support/runCommand';
 
 const SQLITE_HEADER = 'SQLite format 3\0';
 const DATABASE_EXTENSION = /\.(db|sqlite3?)$/i;
-
-export function resolvePath(argumentName: string, value: string | undefined): string {
-  if (!value) {
-    throw new UsageError(`${argumentName} is required`);
-  }
-  return resolve(value);
-}
-
-export function resolveDirectory(value: string | undefined): string {
-  const path = resolvePath('DIRECTORY', value);
-  if (!statSync(path, { throwIfNoEntry: false })?.isDirectory()) {
-    throw new UsageError(`DIRECTORY must be an existing directory, received ${path}`);
-  }
-  return path;
-}
 
 export function resolveExistingIndex(value: string | undefined): string {
   const path = resolvePath('--database', value);
