@@ -200,6 +200,21 @@ test('Share passes the selected files that still exist', async () => {
   );
 });
 
+test('a second press while Share is preparing opens no second share sheet', async () => {
+  const shareFiles = jest.fn(() => new Promise<void>(() => undefined));
+  await launchApp({
+    files: FILES,
+    overrideServices: ({ shareClient }) => ({ shareClient: { ...shareClient, shareFiles } }),
+  });
+  await openExplorer();
+  await selectAllFiles('a.txt');
+
+  await pressButton('Share');
+  await pressButton('Share');
+
+  expect(shareFiles).toHaveBeenCalledTimes(1);
+});
+
 test('Open externally says when no app can open the file', async () => {
   const { phone } = await launchApp({ files: FILES });
   phone.shareClient.store.setState({ errorCode: 'no-handler' });

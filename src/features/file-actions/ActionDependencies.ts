@@ -6,7 +6,6 @@ import type { DialogController } from './dialogs/createDialogController';
 export interface ActionDependencies {
   readonly runtime: Runtime;
   readonly dialogs: DialogController;
-  readonly invalidateListings: () => void;
   readonly pickDirectory: PickDirectory;
   readonly requestAccess: () => void;
   readonly revealFile: (path: string) => void;

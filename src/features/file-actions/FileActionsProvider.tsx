@@ -1,8 +1,6 @@
-import { useQueryClient } from '@tanstack/react-query';
-import { useMemo, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import { FileActionsContext } from '../../state/FileActionsContext';
-import { STORAGE_QUERY_SCOPE } from '../../state/queryKeys';
 import { useRootNavigation } from '../../state/routes';
 import { useRuntime } from '../../state/RuntimeContext';
 import { useShowSnackbar } from '../../state/SnackbarContext';
@@ -15,30 +13,25 @@ import { DialogHost } from './dialogs/DialogHost';
 export function FileActionsProvider({ children }: { readonly children: ReactNode }) {
   const runtime = useRuntime();
   const navigation = useRootNavigation();
-  const queryClient = useQueryClient();
   const pickDirectory = useDirectoryPicker();
   const showSnackbar = useShowSnackbar();
   const { requestAccess } = useStorageAccess();
   const [dialogs] = useState(createDialogController);
 
-  const fileActions = useMemo(
-    () =>
-      createFileActions({
-        runtime,
-        dialogs,
-        pickDirectory,
-        requestAccess,
-        showSnackbar,
-        invalidateListings: () =>
-          void queryClient.invalidateQueries({ queryKey: [STORAGE_QUERY_SCOPE] }),
-        revealFile: (revealedFilePath) =>
-          navigation.navigate(
-            'Tabs',
-            { screen: 'Explorer', params: { revealedFilePath } },
-            { pop: true },
-          ),
-      }),
-    [runtime, dialogs, pickDirectory, requestAccess, showSnackbar, queryClient, navigation],
+  const [fileActions] = useState(() =>
+    createFileActions({
+      runtime,
+      dialogs,
+      pickDirectory,
+      requestAccess,
+      showSnackbar,
+      revealFile: (revealedFilePath) =>
+        navigation.navigate(
+          'Tabs',
+          { screen: 'Explorer', params: { revealedFilePath } },
+          { pop: true },
+        ),
+    }),
   );
 
   return (

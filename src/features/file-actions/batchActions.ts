@@ -57,14 +57,12 @@ export async function deleteFiles(
 }
 
 async function runAndReport(
-  { dialogs, invalidateListings, revealFile, showSnackbar }: ActionDependencies,
+  { dialogs, revealFile, showSnackbar }: ActionDependencies,
   batch: BatchDescription,
   runBatch: (options: BatchOptions) => Promise<BatchResult>,
 ): Promise<boolean> {
   const result = await dialogs.runWithProgress(batch, runBatch);
   const { failures, isCancelled, lastChange } = result;
-  // A change whose index write failed has reached no file change listener.
-  invalidateListings();
 
   if (failures.length > 0) {
     haptics.playReject();

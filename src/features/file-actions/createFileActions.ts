@@ -13,11 +13,17 @@ const MAX_SHARED_FILE_COUNT = 1000;
 type PathsByAvailability = Record<FileAvailability, string[]>;
 
 export function createFileActions(dependencies: ActionDependencies): FileActions {
-  const { runtime, dialogs, requestAccess, revealFile, showSnackbar } = dependencies;
+  const { runtime, requestAccess, revealFile, showSnackbar } = dependencies;
   const { shareClient } = runtime.services;
+  let isActionRunning = false;
 
   /** Checks access, and shows a rejection instead of passing it on. */
   async function runAction(action: () => Promise<boolean>): Promise<boolean> {
+    // The screen takes input while an action checks its files, and until a dialog appears.
+    if (isActionRunning) {
+      return false;
+    }
+    isActionRunning = true;
     try {
       if (!(await runtime.storageAccess.checkAccess())) {
         showSnackbar({
@@ -26,11 +32,12 @@ export function createFileActions(dependencies: ActionDependencies): FileActions
         });
         return false;
       }
-      // The screen takes input until the progress dialog appears.
-      return dialogs.store.getState().runningBatch === null && (await action());
+      return await action();
     } catch (error) {
       showSnackbar({ message: formatFileError(error) });
       return false;
+    } finally {
+      isActionRunning = false;
     }
   }
 
