@@ -1,5 +1,5 @@
-import type { Readable } from 'node:stream';
-import { inflateRawSync } from 'node:zlib';
+import { pipeline, type Readable } from 'node:stream';
+import { createInflateRaw, inflateRawSync } from 'node:zlib';
 
 import type yauzl from 'yauzl';
 
@@ -8,6 +8,9 @@ import type { ZipReader } from '../../src/ports/ZipReader';
 import { openZipFile, type OpenZipFile } from './openZipFile';
 
 const DEFLATE_METHOD = 8;
+
+/** Each chunk is a round trip to zlib's thread, so yauzl's 16 KB chunks double the CPU time. */
+const INFLATED_CHUNK_LENGTH = 256 * 1024;
 
 interface EntryCursor {
   readonly stream: Readable;
@@ -107,9 +110,18 @@ async function inflateEntry(
 }
 
 async function openCursor({ zipFile }: OpenArchive, entry: yauzl.Entry): Promise<EntryCursor> {
-  const stream = await zipFile.openReadStreamPromise(entry);
+  const stream =
+    entry.compressionMethod === DEFLATE_METHOD
+      ? inflateStream(await zipFile.openReadStreamPromise(entry, { decodeFileData: false }))
+      : await zipFile.openReadStreamPromise(entry);
   const buffers = stream[Symbol.asyncIterator]() as AsyncIterator<Buffer>;
   return { stream, buffers, remainder: Buffer.alloc(0) };
+}
+
+function inflateStream(deflatedStream: Readable): Readable {
+  const inflater = createInflateRaw({ chunkSize: INFLATED_CHUNK_LENGTH });
+  // An error destroys `inflater`, and so reaches the caller that reads it.
+  return pipeline(deflatedStream, inflater, () => undefined);
 }
 
 async function readBlock(cursor: EntryCursor, maxLength: number): Promise<Uint8Array> {
