@@ -2,7 +2,7 @@
 
 import type { XmlFilter } from '../xml/createXmlWriter';
 
-const ATTRIBUTE = '(?: (?!xmlns)[\\w:]+="[^"]*")';
+const ATTRIBUTE = '(?: (?!xmlns)[\\w:]+="[^"<]*")';
 
 /** A cell without a reference takes its column from the cell before it, which then has to stay. */
 const EMPTY_CELL = 'c r="\\w+" s="\\d+"/>(?=<c r="|</row>)';
