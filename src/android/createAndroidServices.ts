@@ -1,10 +1,11 @@
 import { requireNativeModule } from 'expo';
 import Constants from 'expo-constants';
 import { getNetworkStateAsync } from 'expo-network';
-import { AppState, BackHandler } from 'react-native';
+import { AppState } from 'react-native';
 
 import type { FileAccessModule } from '../../modules/file-access/FileAccessModule';
 import type { Services } from '../ports/Services';
+import { createAndroidBackButton } from './createAndroidBackButton';
 import { createAndroidBillingClient } from './createAndroidBillingClient';
 import { createAndroidCrashReporter } from './createAndroidCrashReporter';
 import { createAndroidDatabaseProvider } from './createAndroidDatabaseProvider';
@@ -24,7 +25,7 @@ export function createAndroidServices(): Services {
       addListener: addLifecycleListener,
     },
     appVersion: Constants.expoConfig?.version ?? '',
-    backButton: { addHandler: addBackButtonHandler },
+    backButton: createAndroidBackButton(),
     billingClient: createAndroidBillingClient(),
     clock: { getCurrentTimeMs: () => Date.now() },
     crashReporter: createAndroidCrashReporter(),
@@ -47,10 +48,5 @@ export function createAndroidServices(): Services {
 
 function addLifecycleListener(listener: (isForeground: boolean) => void): () => void {
   const subscription = AppState.addEventListener('change', (state) => listener(state === 'active'));
-  return () => subscription.remove();
-}
-
-function addBackButtonHandler(handler: () => boolean): () => void {
-  const subscription = BackHandler.addEventListener('hardwareBackPress', handler);
   return () => subscription.remove();
 }

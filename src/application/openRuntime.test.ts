@@ -9,6 +9,7 @@ import { createTestStorage, type TestStorage } from '../../test/support/createTe
 import { prepareAppData } from '../../test/support/prepareAppData';
 import { SD_CARD } from '../../test/support/readFileTree';
 import { waitUntil } from '../../test/support/waitUntil';
+import { wrapConnections } from '../../test/support/wrapConnections';
 import { UnsupportedSchemaError } from '../database/runMigrations';
 import type { Database } from '../ports/Database';
 import type { Services } from '../ports/Services';
@@ -18,26 +19,17 @@ import { openRuntime } from './openRuntime';
 const PORT_ERROR = new Error('Native call failed');
 
 function createServices(storage: TestStorage, options: FakePhoneOptions = {}): Services {
-  return {
-    ...storage.services,
-    ...createFakePhone(options).services,
-    backButton: { addHandler: () => () => undefined },
-    datePicker: { pickDate: () => Promise.resolve(null) },
-  };
+  return { ...storage.services, ...createFakePhone(options).services };
 }
 
 /** Returns `services` with a provider that passes each new connection to `onOpen`. */
 function observeConnections(services: Services, onOpen: (database: Database) => unknown): Services {
   return {
     ...services,
-    databaseProvider: {
-      ...services.databaseProvider,
-      async openDatabase(name, role) {
-        const database = await services.databaseProvider.openDatabase(name, role);
-        await onOpen(database);
-        return database;
-      },
-    },
+    databaseProvider: wrapConnections(services.databaseProvider, async (database) => {
+      await onOpen(database);
+      return database;
+    }),
   };
 }
 

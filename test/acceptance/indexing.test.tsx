@@ -3,12 +3,13 @@ import { act, screen } from '@testing-library/react-native';
 import type { Database } from '../../src/ports/Database';
 import { buildDocx } from '../documents/buildDocx';
 import { buildPdf } from '../documents/buildPdf';
-import { findResult, openTab, pressButton, searchFor } from '../support/appSteps';
+import { findResult, openTab, pressButton, pressCheckbox, searchFor } from '../support/appSteps';
 import { createCallInterceptor } from '../support/createCallInterceptor';
 import { openDirectories } from '../support/explorerSteps';
 import { launchApp } from '../support/launchApp';
-import { expectResults, pressCheckbox } from '../support/searchSteps';
+import { expectResults } from '../support/searchSteps';
 import { RECORD_INSERT_SQL } from '../support/sqlPatterns';
+import { wrapConnections } from '../support/wrapConnections';
 
 const FILES = { 'Work/plan.txt': 'apple', 'Diary/monday.txt': 'apple' };
 
@@ -163,7 +164,7 @@ describe('a running job', () => {
     expect(screen.getByLabelText('Indexed: 2')).toBeOnTheScreen();
   });
 
-  test('while it is paused without access, Resume gives way to the access request', async () => {
+  test('while it is paused without access, the access request replaces Resume', async () => {
     const { phone } = await startHeldJob();
     await pressButton('Pause');
 
@@ -216,14 +217,10 @@ describe('a full disk', () => {
       files: { 'small.txt': 'apple', 'large.txt': 'pear '.repeat(50_000) },
       overrideServices: (services) => ({
         ...interceptor.overrideServices(services),
-        databaseProvider: {
-          ...services.databaseProvider,
-          async openDatabase(name, role) {
-            const database = await services.databaseProvider.openDatabase(name, role);
-            indexWriter = name === 'index' && role === 'writer' ? database : indexWriter;
-            return database;
-          },
-        },
+        databaseProvider: wrapConnections(services.databaseProvider, (database, name, role) => {
+          indexWriter = name === 'index' && role === 'writer' ? database : indexWriter;
+          return database;
+        }),
       }),
     });
     const setMaxPageCount = (pageCount: number) =>

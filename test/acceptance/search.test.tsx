@@ -4,7 +4,14 @@ import { AccessibilityInfo } from 'react-native';
 import { DatabaseError } from '../../src/ports/Database';
 import { buildEpub } from '../documents/buildEpub';
 import { buildPdf } from '../documents/buildPdf';
-import { findResult, openTab, pressButton, searchFor } from '../support/appSteps';
+import {
+  findResult,
+  openTab,
+  pressButton,
+  pressCheckbox,
+  pressRadio,
+  searchFor,
+} from '../support/appSteps';
 import { buildHistoryEntry } from '../support/buildHistoryEntry';
 import { buildNumberedFiles } from '../support/buildNumberedFiles';
 import { createCallInterceptor } from '../support/createCallInterceptor';
@@ -13,8 +20,6 @@ import {
   chooseSyntax,
   expectResults,
   listHighlights,
-  pressCheckbox,
-  pressRadio,
   scrollToResult,
 } from '../support/searchSteps';
 import { RESULT_PAGE_SQL } from '../support/sqlPatterns';

@@ -1,11 +1,18 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
 import { DatabaseError } from '../../src/ports/Database';
-import { findResult, openTab, pressButton, searchFor } from '../support/appSteps';
+import {
+  findResult,
+  openTab,
+  pressButton,
+  pressCheckbox,
+  pressRadio,
+  searchFor,
+} from '../support/appSteps';
 import { buildNumberedFiles } from '../support/buildNumberedFiles';
 import { createCallInterceptor } from '../support/createCallInterceptor';
-import { launchApp, pressSystemBack, type TestApp } from '../support/launchApp';
-import { expectResults, pressCheckbox, pressRadio } from '../support/searchSteps';
+import { launchApp, pressSystemBack, type AppOptions, type TestApp } from '../support/launchApp';
+import { expectResults } from '../support/searchSteps';
 import { skipLaunchUpdate } from '../support/skipLaunchUpdate';
 import { CHUNK_INSERT_SQL, RESULT_PAGE_SQL } from '../support/sqlPatterns';
 
@@ -15,8 +22,6 @@ const FILES = {
   'apple.jpg': new Uint8Array(4),
   'cherry.txt': 'cherry pie',
 };
-
-type AppOptions = Parameters<typeof launchApp>[0];
 
 async function launchWithResults(options: AppOptions = {}): Promise<TestApp> {
   const app = await launchApp({ files: FILES, level: 'premium', ...options });

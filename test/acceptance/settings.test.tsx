@@ -4,12 +4,19 @@ import { join } from 'node:path';
 import { screen, userEvent, within } from '@testing-library/react-native';
 
 import { BYTES_PER_MB } from '../../src/engine/indexing/IndexSettings';
-import { findResult, openTab, pressButton, searchFor } from '../support/appSteps';
+import {
+  findResult,
+  openTab,
+  pressButton,
+  pressCheckbox,
+  pressRadio,
+  searchFor,
+} from '../support/appSteps';
 import { createCallInterceptor } from '../support/createCallInterceptor';
 import type { TestStorage } from '../support/createTestStorage';
 import { openDirectories } from '../support/explorerSteps';
 import { launchApp } from '../support/launchApp';
-import { expectResults, pressCheckbox, pressRadio } from '../support/searchSteps';
+import { expectResults } from '../support/searchSteps';
 import { RECORD_INSERT_SQL } from '../support/sqlPatterns';
 
 const FILES = { 'Work/plan.txt': 'apple', 'Diary/monday.html': '<p>apple</p>' };

@@ -1,18 +1,14 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildEncryptedOfficeFile } from '../documents/buildOleFile';
-import { openTab, pressButton } from '../support/appSteps';
+import { openTab, pressButton, pressCheckbox, scrollToRow } from '../support/appSteps';
 import { buildNumberedFiles } from '../support/buildNumberedFiles';
 import { chooseFileAction } from '../support/explorerSteps';
 import { launchApp } from '../support/launchApp';
 import type { LaunchOptions } from '../support/prepareAppData';
-import { pressCheckbox } from '../support/searchSteps';
 
 const BINARY_CONTENT = '\0\x01\0\0\x02'.repeat(100);
 const FILES = { 'pay.xlsx': buildEncryptedOfficeFile(), 'dump.txt': BINARY_CONTENT };
-
-/** FlashList's Jest setup gives every row this height. */
-const ROW_HEIGHT = 100;
 
 async function openSkippedFiles(options: LaunchOptions): Promise<void> {
   await launchApp(options);
@@ -51,7 +47,7 @@ test('scrolling loads the files after the first 50', async () => {
   });
   await screen.findAllByText(/^note-/);
 
-  await userEvent.scrollTo(screen.getByTestId('skipped-file-list'), { y: 43 * ROW_HEIGHT });
+  await scrollToRow('skipped-file-list', 43);
 
   expect(await screen.findByText('oldest.txt')).toBeOnTheScreen();
 });

@@ -1,7 +1,7 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { buildPurchases } from '../fakes/createFakeBillingClient';
-import { openTab, pressButton } from '../support/appSteps';
+import { openTab, pressButton, pressRadio } from '../support/appSteps';
 import { launchApp, type TestApp } from '../support/launchApp';
 import type { LaunchOptions } from '../support/prepareAppData';
 
@@ -12,10 +12,6 @@ async function openSubscriptionScreen(options?: LaunchOptions): Promise<TestApp>
   await openTab('Settings');
   await pressButton(/^Subscription/);
   return app;
-}
-
-async function selectPlan(name: RegExp): Promise<void> {
-  await userEvent.press(await screen.findByRole('radio', { name }));
 }
 
 function findCurrentPlan(label: string) {
@@ -74,7 +70,7 @@ test.each([
   async ({ state, expectedLabel }) => {
     await openSubscriptionScreen({ billing: { purchases: buildPurchases('premium', { state }) } });
 
-    await selectPlan(/^Standard/);
+    await pressRadio(/^Standard/);
 
     expect(await screen.findByRole('button', { name: expectedLabel })).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: /^Buy/ })).toBeNull();
@@ -122,7 +118,7 @@ test('the plans load when the user returns with a connection', async () => {
 test('choosing Basic, when it is not sold, sends a subscriber to Google Play', async () => {
   const { phone } = await openSubscriptionScreen({ level: 'premium' });
 
-  await selectPlan(/^Basic/);
+  await pressRadio(/^Basic/);
   await pressButton('Cancel in Google Play');
 
   expect(phone.billingClient.store.getState().managedProductIds).toEqual(['premium']);
@@ -132,7 +128,7 @@ test('buying Basic, when it is sold, replaces the subscription', async () => {
   const products = [{ productId: 'basic', displayPrice: '€4.99', billingPeriod: 'P1Y' }];
   const { phone } = await openSubscriptionScreen({ level: 'premium', billing: { products } });
 
-  await selectPlan(/^Basic/);
+  await pressRadio(/^Basic/);
   await pressButton('Buy Basic · €4.99 a year');
 
   await findCurrentPlan('Basic');

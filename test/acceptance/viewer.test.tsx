@@ -7,13 +7,21 @@ import { DatabaseError, type Database } from '../../src/ports/Database';
 import type { Services } from '../../src/ports/Services';
 import { buildPdf } from '../documents/buildPdf';
 import { buildXlsx } from '../documents/buildXlsx';
-import { findResult, pressButton, searchFor } from '../support/appSteps';
+import { pressButton, pressRadio } from '../support/appSteps';
 import { createCallInterceptor } from '../support/createCallInterceptor';
 import type { TestStorage } from '../support/createTestStorage';
 import { exhaustViewQuota } from '../support/exhaustViewQuota';
 import { openDirectories, openExplorer } from '../support/explorerSteps';
 import { launchApp, pressSystemBack } from '../support/launchApp';
 import { readFileTree } from '../support/readFileTree';
+import { CHUNK_READ_SQL } from '../support/sqlPatterns';
+import {
+  chooseViewerAction,
+  expectActiveRow,
+  openResult,
+  QUOTA_TITLE,
+} from '../support/viewerSteps';
+import { wrapConnections } from '../support/wrapConnections';
 
 const FILLER = 'The river runs past the old mill.\n'.repeat(300);
 const FILES = {
@@ -21,28 +29,6 @@ const FILES = {
     .map((ordinal) => `The ${ordinal} heron.\n`)
     .join(FILLER),
 };
-const QUOTA_TITLE = 'You’ve used today’s 10 full views';
-const CHUNK_QUERY = /FROM chunks WHERE id >= \? AND id < \? ORDER BY id LIMIT/;
-
-async function openResult(queryText: string, fileName: string): Promise<void> {
-  await searchFor(queryText);
-  await userEvent.press(await findResult(fileName));
-}
-
-async function chooseRadio(name: string | RegExp): Promise<void> {
-  await userEvent.press(await screen.findByRole('radio', { name }));
-}
-
-async function chooseMenuItem(name: string): Promise<void> {
-  await pressButton('More actions');
-  await userEvent.press(await screen.findByRole('menuitem', { name }));
-}
-
-async function expectActiveRow(text: string): Promise<void> {
-  await waitFor(() =>
-    expect(screen.getByTestId('active-highlight').parent).toHaveTextContent(text),
-  );
-}
 
 function countChunks({ indexPath }: TestStorage): unknown {
   const database = new Sqlite(indexPath, { readonly: true });
@@ -62,12 +48,7 @@ function withholdRows({ databaseProvider }: Services, text: string): Partial<Ser
       return JSON.stringify(rows).includes(text) ? new Promise<never>(() => undefined) : rows;
     },
   });
-  return {
-    databaseProvider: {
-      ...databaseProvider,
-      openDatabase: (name, role) => databaseProvider.openDatabase(name, role).then(wrapDatabase),
-    },
-  };
+  return { databaseProvider: wrapConnections(databaseProvider, wrapDatabase) };
 }
 
 describe('hits', () => {
@@ -98,7 +79,7 @@ describe('hits', () => {
     await launchApp({ files: FILES });
     await openResult('heron', 'birds.txt');
     await screen.findByText('1 of 4');
-    await chooseRadio('Brief');
+    await pressRadio('Brief');
 
     await pressButton(/The third/);
 
@@ -173,7 +154,7 @@ describe('layouts', () => {
     await openExplorer('counts.xlsx');
 
     await pressButton('Sheet 1 of 2 · Spring');
-    await chooseRadio(/Autumn/);
+    await pressRadio(/Autumn/);
 
     expect(await screen.findByText('Sheet 2 of 2 · Autumn')).toBeOnTheScreen();
   });
@@ -182,7 +163,7 @@ describe('layouts', () => {
 describe('the quota', () => {
   test('a snippet in Brief mode does not open the text once the quota is used up', async () => {
     await launchApp({ files: FILES, prepareData: (runtime) => exhaustViewQuota(runtime) });
-    await chooseRadio('Brief');
+    await pressRadio('Brief');
     await openResult('heron', 'birds.txt');
 
     const snippets = within(await screen.findByTestId('document-snippets'));
@@ -236,7 +217,7 @@ describe('the file', () => {
   test('after a move, Open externally passes the new path', async () => {
     const { phone, storage } = await launchApp({ files: { ...FILES, 'Archive/old.txt': '' } });
     await openResult('heron', 'birds.txt');
-    await chooseMenuItem('Move');
+    await chooseViewerAction('Move');
     await openDirectories('Archive');
     await pressButton('Move here');
     await screen.findByText(/Moved/i);
@@ -254,7 +235,7 @@ describe('the file', () => {
     const { storage } = await launchApp({ files: FILES });
     await openResult('heron', 'birds.txt');
 
-    await chooseMenuItem('Delete');
+    await chooseViewerAction('Delete');
     await pressButton(/^Delete/);
 
     expect(await screen.findByRole('searchbox')).toBeOnTheScreen();
@@ -289,7 +270,7 @@ describe('after a failed read', () => {
   async function openWithFailure(): Promise<TestStorage> {
     const { overrideServices, failNextCall } = createCallInterceptor();
     const { storage } = await launchApp({ files: FILES, overrideServices });
-    failNextCall(CHUNK_QUERY, new DatabaseError('other', 'Injected failure'));
+    failNextCall(CHUNK_READ_SQL, new DatabaseError('other', 'Injected failure'));
     await openExplorer('birds.txt');
     await screen.findByText('This file didn’t open');
     return storage;

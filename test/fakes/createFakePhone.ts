@@ -1,3 +1,5 @@
+import { noop } from 'es-toolkit/function';
+
 import { version as appVersion } from '../../package.json';
 import type { SubscriptionLevel } from '../../src/domain/subscription/levelCapabilities';
 import {
@@ -33,7 +35,15 @@ export function createFakePhone(options: FakePhoneOptions = {}) {
     billingClient,
     crashReporter,
     shareClient,
-    services: { ...device.services, appVersion, billingClient, crashReporter, shareClient },
+    services: {
+      ...device.services,
+      appVersion,
+      backButton: { addHandler: () => noop },
+      billingClient,
+      crashReporter,
+      datePicker: { pickDate: () => Promise.resolve(null) },
+      shareClient,
+    },
 
     /** Leaves the app, changes the device and returns, as its owner would. */
     changeDeviceInBackground(changes: Partial<FakeDeviceState>): void {

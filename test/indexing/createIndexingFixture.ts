@@ -7,11 +7,12 @@ import {
   type IndexSettings,
 } from '../../src/engine/indexing/IndexSettings';
 import { runJobToCompletion } from '../../src/engine/indexing/runJobToCompletion';
-import type { Database, DatabaseProvider } from '../../src/ports/Database';
+import type { Database } from '../../src/ports/Database';
 import type { DirectoryListing, FileSystem } from '../../src/ports/FileSystem';
 import { createFakeDevice } from '../fakes/createFakeDevice';
 import { openTestEngine } from '../support/createIndexedEngine';
 import { createTestStorage, type FileTree } from '../support/createTestStorage';
+import { wrapConnections } from '../support/wrapConnections';
 import { readEntries, searchNames, waitForState } from './inspectIndex';
 
 /** Lets a test act at an exact moment of a job. */
@@ -56,14 +57,13 @@ export async function createIndexingFixture(files: FileTree = {}) {
   const settings = createDefaultIndexSettings([storage.internalPath, storage.sdCardPath]);
   let writer: Database | undefined;
 
-  const databaseProvider: DatabaseProvider = {
-    ...storage.services.databaseProvider,
-    async openDatabase(name, role) {
-      const database = await storage.services.databaseProvider.openDatabase(name, role);
+  const databaseProvider = wrapConnections(
+    storage.services.databaseProvider,
+    (database, _name, role) => {
       writer = role === 'writer' ? database : writer;
       return database;
     },
-  };
+  );
   const fileSystem = addHooks(storage.services.fileSystem, hooks);
   const services = { ...device.services, databaseProvider, fileSystem };
   const engine = await openTestEngine(storage, { settings, services });

@@ -2,6 +2,7 @@ import { runJobToCompletion } from '../../src/engine/indexing/runJobToCompletion
 import { DatabaseError, type DatabaseProvider } from '../../src/ports/Database';
 import { openTestEngine } from '../support/createIndexedEngine';
 import { createTestStorage } from '../support/createTestStorage';
+import { wrapConnections } from '../support/wrapConnections';
 import { searchNames } from './inspectIndex';
 
 /** Once `scheduleFault` is called, fails the database call that follows `callCount` others. */
@@ -15,18 +16,12 @@ function createFaultyProvider(provider: DatabaseProvider) {
       : call();
   }
 
-  const databaseProvider: DatabaseProvider = {
-    ...provider,
-    async openDatabase(name, role) {
-      const database = await provider.openDatabase(name, role);
-      return {
-        ...database,
-        executeScript: (sql) => runCall(() => database.executeScript(sql)),
-        runStatement: (sql, parameters) => runCall(() => database.runStatement(sql, parameters)),
-        queryRows: (sql, parameters) => runCall(() => database.queryRows(sql, parameters)),
-      };
-    },
-  };
+  const databaseProvider = wrapConnections(provider, (database) => ({
+    ...database,
+    executeScript: (sql) => runCall(() => database.executeScript(sql)),
+    runStatement: (sql, parameters) => runCall(() => database.runStatement(sql, parameters)),
+    queryRows: (sql, parameters) => runCall(() => database.queryRows(sql, parameters)),
+  }));
 
   return {
     databaseProvider,

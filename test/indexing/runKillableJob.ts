@@ -3,9 +3,9 @@
 import { createDefaultIndexSettings } from '../../src/engine/indexing/IndexSettings';
 import { runJobToCompletion } from '../../src/engine/indexing/runJobToCompletion';
 import { openEngine } from '../../src/engine/openEngine';
-import type { DatabaseProvider } from '../../src/ports/Database';
 import type { FileSystem } from '../../src/ports/FileSystem';
 import { createNodeEngineServices } from '../adapters/createNodeEngineServices';
+import { wrapConnections } from '../support/wrapConnections';
 
 export interface KillableJobOptions {
   readonly indexPath: string;
@@ -34,23 +34,17 @@ const fileSystem: FileSystem = {
   },
 };
 
-const databaseProvider: DatabaseProvider = {
-  ...services.databaseProvider,
-  async openDatabase(name, role) {
-    const database = await services.databaseProvider.openDatabase(name, role);
-    return {
-      ...database,
-      executeScript(sql) {
-        killProcessIf(++callCount === options.fatalCallNumber);
-        return database.executeScript(sql);
-      },
-      runStatement(sql, parameters) {
-        killProcessIf(++callCount === options.fatalCallNumber);
-        return database.runStatement(sql, parameters);
-      },
-    };
+const databaseProvider = wrapConnections(services.databaseProvider, (database) => ({
+  ...database,
+  executeScript(sql) {
+    killProcessIf(++callCount === options.fatalCallNumber);
+    return database.executeScript(sql);
   },
-};
+  runStatement(sql, parameters) {
+    killProcessIf(++callCount === options.fatalCallNumber);
+    return database.runStatement(sql, parameters);
+  },
+}));
 
 async function runUpdate(): Promise<void> {
   const engine = await openEngine({ ...services, fileSystem, databaseProvider });

@@ -1,6 +1,7 @@
 import type { Database } from '../../src/ports/Database';
 import type { Services } from '../../src/ports/Services';
 import { addCleanup } from './cleanup';
+import { wrapConnections } from './wrapConnections';
 
 interface Rule {
   readonly pattern: RegExp;
@@ -31,10 +32,7 @@ export function createCallInterceptor() {
 
   function overrideServices({ databaseProvider, fileSystem }: Services): Partial<Services> {
     return {
-      databaseProvider: {
-        ...databaseProvider,
-        openDatabase: (name, role) => databaseProvider.openDatabase(name, role).then(wrapDatabase),
-      },
+      databaseProvider: wrapConnections(databaseProvider, wrapDatabase),
       fileSystem: {
         ...fileSystem,
         readBytes: (path, ...range) => runCall(path, () => fileSystem.readBytes(path, ...range)),

@@ -14,12 +14,7 @@ import { waitUntil } from './waitUntil';
 export async function createTestSearchSession(files: FileTree) {
   const storage = createTestStorage(files);
   const phone = createFakePhone({ level: 'premium' });
-  const runtime = await openRuntime({
-    ...storage.services,
-    ...phone.services,
-    backButton: { addHandler: () => () => undefined },
-    datePicker: { pickDate: () => Promise.resolve(null) },
-  });
+  const runtime = await openRuntime({ ...storage.services, ...phone.services });
   addCleanup(() => runtime.close());
   const { engine, indexManager, searchHistory, subscription } = runtime;
   await subscription.verifyPurchases();

@@ -2,7 +2,7 @@
 
 import { screen, userEvent } from '@testing-library/react-native';
 
-import { openTab, pressButton } from './appSteps';
+import { chooseMenuItem, openTab, pressButton } from './appSteps';
 
 export async function openExplorer(...directoryNames: string[]): Promise<void> {
   await openTab('Explorer');
@@ -16,8 +16,7 @@ export async function openDirectories(...directoryNames: string[]): Promise<void
 }
 
 export async function chooseFileAction(fileName: string, actionLabel: string): Promise<void> {
-  await userEvent.press(await screen.findByRole('button', { name: `Actions for ${fileName}` }));
-  await userEvent.press(await screen.findByRole('menuitem', { name: actionLabel }));
+  await chooseMenuItem(`Actions for ${fileName}`, actionLabel);
 }
 
 export async function selectAllFiles(firstFileName: string): Promise<void> {

@@ -1,6 +1,7 @@
 import { act, render, screen } from '@testing-library/react-native';
-import { BackHandler, DeviceEventEmitter } from 'react-native';
+import { DeviceEventEmitter } from 'react-native';
 
+import { createAndroidBackButton } from '../../src/android/createAndroidBackButton';
 import { App } from '../../src/application/App';
 import type { Database, DatabaseProvider } from '../../src/ports/Database';
 import type { Services } from '../../src/ports/Services';
@@ -9,9 +10,10 @@ import { addCleanup } from './cleanup';
 import { createTestStorage, type TestStorage } from './createTestStorage';
 import { prepareAppData, type LaunchOptions } from './prepareAppData';
 import { waitUntil } from './waitUntil';
+import { wrapConnections } from './wrapConnections';
 
-interface AppOptions extends LaunchOptions {
-  /** Replaces ports, to inject a fault or to answer the date picker. */
+export interface AppOptions extends LaunchOptions {
+  /** Replaces ports, to inject a fault or to pick a date. */
   readonly overrideServices?: (services: Services) => Partial<Services>;
 }
 
@@ -34,13 +36,7 @@ export async function launchApp(options: AppOptions = {}): Promise<TestApp> {
     ...storage.services,
     ...phone.services,
     databaseProvider: trackConnections(storage.services.databaseProvider, connections),
-    backButton: {
-      addHandler(handler) {
-        const subscription = BackHandler.addEventListener('hardwareBackPress', handler);
-        return () => subscription.remove();
-      },
-    },
-    datePicker: { pickDate: () => Promise.resolve(null) },
+    backButton: createAndroidBackButton(),
   };
   const services = { ...defaultServices, ...options.overrideServices?.(defaultServices) };
 
@@ -75,15 +71,11 @@ function trackConnections(
   provider: DatabaseProvider,
   connections: Set<Database>,
 ): DatabaseProvider {
-  return {
-    ...provider,
-    async openDatabase(name, role) {
-      const database = await provider.openDatabase(name, role);
-      connections.add(database);
-      return {
-        ...database,
-        close: () => database.close().finally(() => connections.delete(database)),
-      };
-    },
-  };
+  return wrapConnections(provider, (database) => {
+    connections.add(database);
+    return {
+      ...database,
+      close: () => database.close().finally(() => connections.delete(database)),
+    };
+  });
 }

@@ -24,12 +24,7 @@ export async function prepareAppData(storage: TestStorage, options: LaunchOption
     ...options,
     device: { ...options.device, isAccessGranted: true },
   });
-  const runtime = await openRuntime({
-    ...storage.services,
-    ...fakePhone.services,
-    backButton: { addHandler: () => () => undefined },
-    datePicker: { pickDate: () => Promise.resolve(null) },
-  });
+  const runtime = await openRuntime({ ...storage.services, ...fakePhone.services });
   try {
     const { settings } = runtime.indexManager.store.getState();
     await runtime.indexManager.completeSetup({ ...settings, ...options.getSettings?.(storage) });

@@ -1,16 +1,8 @@
 /** What a user does and sees on the Search tab. */
 
-import { screen, userEvent, waitFor, within } from '@testing-library/react-native';
+import { screen, waitFor, within } from '@testing-library/react-native';
 
-import { findResult, pressButton } from './appSteps';
-
-export async function pressRadio(name: string | RegExp): Promise<void> {
-  await userEvent.press(await screen.findByRole('radio', { name }));
-}
-
-export async function pressCheckbox(name: string | RegExp): Promise<void> {
-  await userEvent.press(await screen.findByRole('checkbox', { name }));
-}
+import { findResult, pressButton, pressRadio, scrollToRow } from './appSteps';
 
 export async function chooseSyntax(syntaxLabel: string): Promise<void> {
   await pressButton(/^How to search/);
@@ -23,12 +15,16 @@ export async function chooseSyntax(syntaxLabel: string): Promise<void> {
 /** Waits until exactly these files are listed, in any order. */
 export async function expectResults(expectedNames: readonly string[]): Promise<void> {
   await waitFor(() => {
-    const names = screen.queryAllByTestId('result').map((row) => getFileName(row.props));
+    const names = screen.queryAllByTestId('result').map((row) => getRowFileName(row.props));
     expect(names.sort()).toEqual([...expectedNames].sort());
   });
 }
 
-function getFileName({ accessibilityLabel }: { accessibilityLabel?: string }): string | undefined {
+function getRowFileName({
+  accessibilityLabel,
+}: {
+  accessibilityLabel?: string;
+}): string | undefined {
   return accessibilityLabel?.split(',')[0];
 }
 
@@ -41,7 +37,5 @@ export async function listHighlights(fileName: string): Promise<unknown[]> {
 
 /** `rowIndex` is 0-based. */
 export async function scrollToResult(rowIndex: number): Promise<void> {
-  // FlashList's Jest setup gives every row this height.
-  const rowHeight = 100;
-  await userEvent.scrollTo(screen.getByTestId('result-list'), { y: rowIndex * rowHeight });
+  await scrollToRow('result-list', rowIndex);
 }

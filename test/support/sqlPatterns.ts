@@ -2,6 +2,7 @@
 
 export const RESULT_PAGE_SQL = /AS results LEFT JOIN files/;
 
+export const CHUNK_READ_SQL = /FROM chunks WHERE id >= \? AND id < \? ORDER BY id LIMIT/;
 export const CHUNK_INSERT_SQL = /INSERT INTO chunks\b/;
 
 export const RESULT_INSERT_SQL = /INTO results\b/;

@@ -3,6 +3,7 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
 import type { RoutedCall } from '../../adapters/createRemoteServices';
+import { CHUNK_READ_SQL } from '../../support/sqlPatterns';
 import { getResult, searchFor } from './pageSteps';
 
 export async function openResult(page: Page, queryText: string, fileName: string): Promise<void> {
@@ -25,8 +26,5 @@ export async function expectActiveHit(page: Page, position: string): Promise<voi
 
 /** Matches the statement with which the Viewer reads chunks. */
 export function isChunkQuery({ args }: RoutedCall): boolean {
-  return (
-    typeof args[0] === 'string' &&
-    args[0].includes('FROM chunks WHERE id >= ? AND id < ? ORDER BY id LIMIT ?')
-  );
+  return CHUNK_READ_SQL.test(String(args[0]));
 }
