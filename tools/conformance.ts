@@ -7,8 +7,8 @@ import { parseArgs } from 'node:util';
 import * as v from 'valibot';
 
 import type { Engine } from '../src/engine/Engine';
-import { DEFAULT_TOKEN_GAP } from '../src/engine/query/SearchQuery';
-import { DEFAULT_SORT, EMPTY_FILTER } from '../src/engine/search/ResultView';
+import { buildQuery } from '../src/engine/query/SearchQuery';
+import { DEFAULT_VIEW } from '../src/engine/search/ResultView';
 import type { ResultItem, SearchEngine } from '../src/engine/search/SearchEngine';
 import { buildIndex } from './support/buildIndex';
 import { createTemporaryDirectory } from './support/createTemporaryDirectory';
@@ -123,18 +123,10 @@ async function findResult(
   phrase: string,
   path: string,
 ): Promise<ResultItem | undefined> {
-  const resultSet = await searchEngine.runSearch({
-    text: phrase,
-    syntax: 'phrase',
-    caseSensitive: false,
-    maxTokenGap: DEFAULT_TOKEN_GAP,
-  });
+  const resultSet = await searchEngine.runSearch(buildQuery(phrase, { syntax: 'phrase' }));
   try {
     for (let pageNumber = 1; ; pageNumber += 1) {
-      const items = await resultSet.getPage(
-        { sort: DEFAULT_SORT, filter: EMPTY_FILTER },
-        pageNumber,
-      );
+      const items = await resultSet.getPage(DEFAULT_VIEW, pageNumber);
       const result = items.find((item) => item.path === path);
       if (result || items.length === 0) {
         return result;

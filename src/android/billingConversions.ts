@@ -8,6 +8,7 @@ import {
   type StoreProduct,
   type StorePurchase,
 } from '../ports/BillingClient';
+import { getNativeCode } from './nativeErrors';
 
 /** `ProductDetails.RecurrenceMode.INFINITE_RECURRING` in the Play Billing Library. */
 const INFINITE_RECURRING = 1;
@@ -81,6 +82,5 @@ export function toBillingError(error: unknown): BillingError {
   if (error instanceof BillingError) {
     return error;
   }
-  const code = typeof error === 'object' && error !== null && 'code' in error ? error.code : null;
-  return new BillingError(ERROR_CODES.get(code) ?? 'other', error);
+  return new BillingError(ERROR_CODES.get(getNativeCode(error)) ?? 'other', error);
 }

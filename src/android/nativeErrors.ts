@@ -59,6 +59,6 @@ export function throwDatabaseError(error: unknown): never {
   throw new DatabaseError(getDatabaseErrorCode(error), error);
 }
 
-function getNativeCode(error: unknown): unknown {
+export function getNativeCode(error: unknown): unknown {
   return typeof error === 'object' && error !== null && 'code' in error ? error.code : undefined;
 }

@@ -1,5 +1,7 @@
 /** Operations on absolute, slash-separated paths that have no trailing slash. */
 
+import type { StorageVolume } from '../ports/FileSystem';
+
 export function joinPath(directoryPath: string, name: string): string {
   return directoryPath === '/' ? `/${name}` : `${directoryPath}/${name}`;
 }
@@ -21,4 +23,12 @@ export function getExtension(fileName: string): string {
 /** Whether `path` is `directoryPath` or lies below it. `/Documents` is not within `/Doc`. */
 export function isWithinDirectory(path: string, directoryPath: string): boolean {
   return path === directoryPath || path.startsWith(joinPath(directoryPath, ''));
+}
+
+/** Returns the volume that is `path` or contains it. */
+export function findVolume(
+  path: string,
+  volumes: readonly StorageVolume[],
+): StorageVolume | undefined {
+  return volumes.find((volume) => isWithinDirectory(path, volume.path));
 }

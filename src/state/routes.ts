@@ -7,7 +7,7 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 
 import type { PaidFeature, SubscriptionLevel } from '../domain/subscription/levelCapabilities';
 import type { SearchQuery } from '../engine/query/SearchQuery';
-import type { ResultMode } from '../user-data/createSearchHistory';
+import type { ResultMode } from '../engine/search/ResultView';
 
 /** A tab acts on its parameters each time it receives a new parameters object. */
 export type TabParamList = {

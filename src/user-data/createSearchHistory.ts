@@ -1,3 +1,4 @@
+import { differenceBy } from 'es-toolkit/array';
 import * as v from 'valibot';
 
 import {
@@ -8,14 +9,11 @@ import {
   type SearchQuery,
 } from '../engine/query/SearchQuery';
 import type { ReadonlyStore } from '../engine/ReadonlyStore';
+import { RESULT_MODES, type ResultMode } from '../engine/search/ResultView';
 import type { UserData } from './openUserData';
 import type { RecordDefinition } from './PersistedRecord';
 
 export const MAX_HISTORY_LENGTH = 100;
-
-const RESULT_MODES = ['brief', 'full'] as const;
-
-export type ResultMode = (typeof RESULT_MODES)[number];
 
 export interface HistoryEntry {
   readonly query: SearchQuery;
@@ -93,6 +91,5 @@ function omitEntries(
   entries: readonly HistoryEntry[],
   omittedEntries: readonly HistoryEntry[],
 ): HistoryEntry[] {
-  const omittedKeys = new Set(omittedEntries.map(getHistoryEntryKey));
-  return entries.filter((entry) => !omittedKeys.has(getHistoryEntryKey(entry)));
+  return differenceBy(entries, omittedEntries, getHistoryEntryKey);
 }

@@ -1,6 +1,7 @@
 import { createWriteQueue } from '../database/createWriteQueue';
+import { isCorruptionError } from '../database/isCorruptionError';
 import { runMigrations } from '../database/runMigrations';
-import { DatabaseError, type DatabaseProvider } from '../ports/Database';
+import type { DatabaseProvider } from '../ports/Database';
 import {
   createPersistedRecord,
   type PersistedRecord,
@@ -23,7 +24,7 @@ export async function openUserData(databaseProvider: DatabaseProvider): Promise<
   try {
     return await loadUserData(databaseProvider);
   } catch (error) {
-    if (!(error instanceof DatabaseError && error.code === 'corrupt')) {
+    if (!isCorruptionError(error)) {
       throw error;
     }
     await databaseProvider.deleteDatabase('user-data');

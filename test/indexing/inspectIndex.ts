@@ -2,23 +2,15 @@ import { existsSync, readFileSync } from 'node:fs';
 import { relative } from 'node:path';
 
 import type { Engine } from '../../src/engine/Engine';
-import { DEFAULT_TOKEN_GAP } from '../../src/engine/query/SearchQuery';
+import { buildQuery } from '../../src/engine/query/SearchQuery';
 import type { ReadonlyStore } from '../../src/engine/ReadonlyStore';
-import { DEFAULT_SORT, EMPTY_FILTER } from '../../src/engine/search/ResultView';
 import type { ResultItem } from '../../src/engine/search/SearchEngine';
+import { readFirstPage } from '../search/searchFiles';
 import type { TestStorage } from '../support/createTestStorage';
 
 /** Returns the first page of a Simple search. */
-export async function searchItems(engine: Engine, text: string): Promise<ResultItem[]> {
-  const resultSet = await engine.searchEngine.runSearch({
-    text,
-    syntax: 'simple',
-    caseSensitive: false,
-    maxTokenGap: DEFAULT_TOKEN_GAP,
-  });
-  const items = await resultSet.getPage({ sort: DEFAULT_SORT, filter: EMPTY_FILTER }, 1);
-  await resultSet.release();
-  return items;
+export function searchItems(engine: Engine, text: string): Promise<ResultItem[]> {
+  return readFirstPage(engine, buildQuery(text));
 }
 
 export async function searchNames(engine: Engine, text: string): Promise<string[]> {

@@ -1,6 +1,7 @@
 import { MAX_CHUNK_LENGTH } from '../../src/engine/analysis/createTextSplitter';
+import { buildQuery } from '../../src/engine/query/SearchQuery';
 import { buildPptx } from '../documents/buildPptx';
-import { buildQuery, describeHits, searchDocument, sliceRanges } from './searchFiles';
+import { describeHits, searchDocument, sliceRanges } from './searchFiles';
 
 /** Pads `text` so that a chunk ends at its `|`. */
 function placeAtChunkEnd(text: string, padding: string): string {

@@ -1,4 +1,5 @@
 import { runJobToCompletion } from '../../src/engine/indexing/runJobToCompletion';
+import { buildQuery } from '../../src/engine/query/SearchQuery';
 import { AbortError } from '../../src/engine/scheduling';
 import { createSearchEngine } from '../../src/engine/search/createSearchEngine';
 import { EMPTY_FILTER } from '../../src/engine/search/ResultView';
@@ -6,7 +7,7 @@ import type { SqlValue } from '../../src/ports/Database';
 import { addCleanup } from '../support/cleanup';
 import { createIndexedEngine } from '../support/createIndexedEngine';
 import type { TestStorage } from '../support/createTestStorage';
-import { buildQuery, getContentId, readNames } from './searchFiles';
+import { getContentId, readNames } from './searchFiles';
 
 /** Opens a second search engine, which runs `action` just before it first reads a text. */
 async function interceptFirstTextRead(storage: TestStorage, action: () => unknown) {

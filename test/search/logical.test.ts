@@ -1,4 +1,5 @@
-import { buildQuery, searchDocument, searchFiles } from './searchFiles';
+import { buildQuery } from '../../src/engine/query/SearchQuery';
+import { searchDocument, searchFiles } from './searchFiles';
 
 const FILES = {
   '1.txt': 'train coast',

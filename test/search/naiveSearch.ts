@@ -6,8 +6,7 @@
 import fc from 'fast-check';
 
 import type { TextRange } from '../../src/engine/analysis/TextChunk';
-import type { SearchQuery } from '../../src/engine/query/SearchQuery';
-import { buildQuery } from './searchFiles';
+import { buildQuery, type SearchQuery } from '../../src/engine/query/SearchQuery';
 
 const FOLDED_FORMS: Readonly<Record<string, string>> = {
   é: 'e',

@@ -1,4 +1,5 @@
-import { buildQuery, searchFiles, sliceRanges } from './searchFiles';
+import { buildQuery } from '../../src/engine/query/SearchQuery';
+import { searchFiles, sliceRanges } from './searchFiles';
 
 test.each([
   { query: 'budg', name: 'MyBudget2024.jpg', expectedHits: ['Budg'] },

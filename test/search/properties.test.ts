@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 
-import { MAX_QUERY_LENGTH } from '../../src/engine/query/SearchQuery';
+import { buildQuery, MAX_QUERY_LENGTH } from '../../src/engine/query/SearchQuery';
 import { createIndexedEngine } from '../support/createIndexedEngine';
 import { documentArbitrary, QUERY_ARBITRARIES, searchNaively } from './naiveSearch';
-import { buildQuery, readFirstPage, searchFiles } from './searchFiles';
+import { readFirstPage, searchFiles } from './searchFiles';
 
 const SEED = 1;
 

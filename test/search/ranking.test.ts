@@ -1,9 +1,10 @@
 import { rmSync } from 'node:fs';
 
 import { runJobToCompletion } from '../../src/engine/indexing/runJobToCompletion';
+import { buildQuery } from '../../src/engine/query/SearchQuery';
 import type { ResultItem } from '../../src/engine/search/SearchEngine';
 import { createIndexedEngine } from '../support/createIndexedEngine';
-import { buildQuery, readFirstPage, searchDocument, searchFiles } from './searchFiles';
+import { readFirstPage, searchDocument, searchFiles } from './searchFiles';
 
 type Texts = Readonly<Record<string, string>>;
 

@@ -1,10 +1,11 @@
 import { renameSync, rmSync } from 'node:fs';
 
 import { runJobToCompletion } from '../../src/engine/indexing/runJobToCompletion';
-import { EMPTY_FILTER } from '../../src/engine/search/ResultView';
+import { buildQuery } from '../../src/engine/query/SearchQuery';
+import { DEFAULT_VIEW, EMPTY_FILTER } from '../../src/engine/search/ResultView';
 import { createIndexedEngine, openTestEngine } from '../support/createIndexedEngine';
 import { createTestStorage } from '../support/createTestStorage';
-import { buildQuery, DEFAULT_VIEW, readNames } from './searchFiles';
+import { readNames } from './searchFiles';
 
 async function searchThreeFiles() {
   const storage = createTestStorage();

@@ -1,22 +1,10 @@
 import type { TextRange } from '../../src/engine/analysis/TextChunk';
 import type { Engine } from '../../src/engine/Engine';
-import { DEFAULT_TOKEN_GAP, type SearchQuery } from '../../src/engine/query/SearchQuery';
-import { DEFAULT_SORT, EMPTY_FILTER, type ResultView } from '../../src/engine/search/ResultView';
+import type { SearchQuery } from '../../src/engine/query/SearchQuery';
+import { DEFAULT_VIEW, type ResultView } from '../../src/engine/search/ResultView';
 import type { ResultItem, ResultSet } from '../../src/engine/search/SearchEngine';
 import { createIndexedEngine } from '../support/createIndexedEngine';
 import type { FileContent, FileTree } from '../support/createTestStorage';
-
-export const DEFAULT_VIEW: ResultView = { sort: DEFAULT_SORT, filter: EMPTY_FILTER };
-
-export function buildQuery(text: string, overrides: Partial<SearchQuery> = {}): SearchQuery {
-  return {
-    text,
-    syntax: 'simple',
-    caseSensitive: false,
-    maxTokenGap: DEFAULT_TOKEN_GAP,
-    ...overrides,
-  };
-}
 
 export async function readFirstPage(engine: Engine, query: SearchQuery): Promise<ResultItem[]> {
   const resultSet = await engine.searchEngine.runSearch(query);

@@ -1,6 +1,7 @@
 import { MAX_CHUNK_LENGTH } from '../../src/engine/analysis/createTextSplitter';
+import { buildQuery } from '../../src/engine/query/SearchQuery';
 import { buildPptx } from '../documents/buildPptx';
-import { buildQuery, searchDocument } from './searchFiles';
+import { searchDocument } from './searchFiles';
 
 function buildPadding(length: number): string {
   return '.'.repeat(length);

@@ -1,4 +1,5 @@
-import { buildQuery, describeHits, searchDocument } from './searchFiles';
+import { buildQuery } from '../../src/engine/query/SearchQuery';
+import { describeHits, searchDocument } from './searchFiles';
 
 test.each([
   { query: 'art', text: 'start artist art', expectedHits: ['art'] },

@@ -1,16 +1,10 @@
 import type { TextRange } from '../../src/engine/analysis/TextChunk';
-import { DEFAULT_TOKEN_GAP, type SearchQuery } from '../../src/engine/query/SearchQuery';
+import { buildQuery, type SearchQuery } from '../../src/engine/query/SearchQuery';
 import { DEFAULT_SORT, EMPTY_FILTER, type ResultFilter } from '../../src/engine/search/ResultView';
 import type { ResultItem, SearchEngine } from '../../src/engine/search/SearchEngine';
 
 export function buildPatternQuery(text: string, overrides: Partial<SearchQuery> = {}): SearchQuery {
-  return {
-    text,
-    syntax: 'regex',
-    caseSensitive: false,
-    maxTokenGap: DEFAULT_TOKEN_GAP,
-    ...overrides,
-  };
+  return buildQuery(text, { syntax: 'regex', ...overrides });
 }
 
 /** Returns the first page of results by relevance, each with all hits in its text. */

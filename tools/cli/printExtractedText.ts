@@ -3,7 +3,10 @@ import { statSync } from 'node:fs';
 import { ExtractionError } from '../../src/engine/extraction/ExtractionError';
 import { extractText } from '../../src/engine/extraction/extractText';
 import type { FileMetadata } from '../../src/engine/FileMetadata';
-import { BYTES_PER_MB, DEFAULT_MAX_FILE_SIZE_MB } from '../../src/engine/indexing/IndexSettings';
+import {
+  DEFAULT_MAX_FILE_SIZE_MB,
+  exceedsSizeLimit,
+} from '../../src/engine/indexing/IndexSettings';
 import { getFileName } from '../../src/engine/paths';
 import { createNodeEngineServices } from '../../test/adapters/createNodeEngineServices';
 
@@ -30,7 +33,7 @@ function readMetadata(path: string): FileMetadata {
   if (!stats?.isFile()) {
     throw new ExtractionError('unreadable', `path=${path} is not a file`);
   }
-  if (stats.size > DEFAULT_MAX_FILE_SIZE_MB * BYTES_PER_MB) {
+  if (exceedsSizeLimit(stats.size, DEFAULT_MAX_FILE_SIZE_MB)) {
     throw new ExtractionError('too large', `sizeBytes=${stats.size}`);
   }
   return { path, name: getFileName(path), sizeBytes: stats.size, modifiedAtMs: stats.mtimeMs };

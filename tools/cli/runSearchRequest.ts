@@ -3,7 +3,7 @@ import { resolve } from 'node:path';
 import * as v from 'valibot';
 
 import {
-  DEFAULT_TOKEN_GAP,
+  buildQuery,
   isPatternSyntax,
   QUERY_SYNTAXES,
   type SearchQuery,
@@ -27,7 +27,7 @@ type SearchRequest = v.InferOutput<typeof searchRequestSchema>;
 export async function runSearchRequest(searchEngine: SearchEngine, request: SearchRequest) {
   const startTimeMs = performance.now();
   const { text, syntax, caseSensitive, directoryPrefix } = request;
-  const query = { text, syntax, caseSensitive, maxTokenGap: DEFAULT_TOKEN_GAP };
+  const query = buildQuery(text, { syntax, caseSensitive });
   const filter = {
     ...EMPTY_FILTER,
     directoryPrefix: directoryPrefix ? resolve(directoryPrefix) : null,

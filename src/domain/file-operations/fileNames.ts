@@ -1,8 +1,8 @@
 import * as v from 'valibot';
 
-const MAX_NAME_BYTES = 255;
+import { isAscii } from '../../engine/analysis/foldText';
 
-const NON_ASCII_CHARACTER = /[^ -~]/;
+const MAX_NAME_BYTES = 255;
 
 /** `.profile` has no extension, and the long suffix of `Dr. Smith letter` is not one. */
 const EXTENSION = /(?<=.)(?:\.tar)?\.[^.\s]{1,16}$/i;
@@ -13,7 +13,7 @@ const INVALID_CHARACTER = /["*/:<>?\\|\p{Cc}]/u;
 /** Returns a key that is equal for names or paths that shared storage treats as the same. */
 export function getConflictKey(name: string): string {
   // On Hermes `normalize` is a JNI call, even for ASCII.
-  if (!NON_ASCII_CHARACTER.test(name)) {
+  if (isAscii(name)) {
     return name.toLowerCase();
   }
   // Both conversions are needed to equate `ẞ`, `ß` and `ss`.

@@ -4,7 +4,6 @@ import { union, without } from 'es-toolkit/array';
 
 import { READABLE_FILE_TYPES, type ReadableFileType } from '../../engine/fileTypes';
 import { isDirectoryInScope, type IndexScope } from '../../engine/indexing/indexScope';
-import { isWithinDirectory } from '../../engine/paths';
 import type { SettingsUpdate } from './IndexManager';
 
 export function addRoot(path: string): SettingsUpdate {
@@ -35,11 +34,6 @@ export function setFileTypeEnabled(fileType: ReadableFileType, isEnabled: boolea
 /** `false` if there is no root, or if exclusions cover all of them. */
 export function hasScannedRoot(scope: IndexScope): boolean {
   return scope.rootPaths.some((rootPath) => isDirectoryInScope(rootPath, scope));
-}
-
-/** Returns the exclusion that is `path` or contains it. */
-export function findCoveringExclusion(path: string, scope: IndexScope): string | undefined {
-  return scope.excludedPaths.find((excludedPath) => isWithinDirectory(path, excludedPath));
 }
 
 /** Returns another root whose scan reaches `path`. No scan reaches a hidden directory. */

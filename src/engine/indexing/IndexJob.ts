@@ -32,3 +32,7 @@ export interface IndexJob {
 export function isJobRunning({ state }: Pick<IndexJob, 'state'>): boolean {
   return state === 'scanning' || state === 'extracting';
 }
+
+export function isJobFinished({ state }: Pick<IndexJob, 'state'>): boolean {
+  return state === 'done' || state === 'cancelled' || state === 'failed';
+}

@@ -21,3 +21,7 @@ export function createDefaultIndexSettings(rootPaths: readonly string[]): IndexS
     maxFileSizeMb: DEFAULT_MAX_FILE_SIZE_MB,
   };
 }
+
+export function exceedsSizeLimit(sizeBytes: number, maxFileSizeMb: number): boolean {
+  return sizeBytes > maxFileSizeMb * BYTES_PER_MB;
+}

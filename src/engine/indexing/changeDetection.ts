@@ -6,7 +6,7 @@ import { findFormat } from '../extraction/formatRegistry';
 import type { FileMetadata } from '../FileMetadata';
 import { enqueueFiles } from '../storage/extractionQueue';
 import { saveDiscoveredFiles, type StoredFile } from '../storage/fileRows';
-import { BYTES_PER_MB, type IndexSettings } from './IndexSettings';
+import { exceedsSizeLimit, type IndexSettings } from './IndexSettings';
 
 /** Differs from every real version, so a file is stale once the size limit passes over it. */
 const OVERSIZED_FILE_VERSION = -1;
@@ -27,7 +27,7 @@ export function planExtraction(file: FileMetadata, settings: IndexSettings): Ext
   if (!settings.enabledFileTypes.includes(format.fileType)) {
     return { skipReason: 'disabled type', extractorVersion: null };
   }
-  return file.sizeBytes > settings.maxFileSizeMb * BYTES_PER_MB
+  return exceedsSizeLimit(file.sizeBytes, settings.maxFileSizeMb)
     ? { skipReason: 'too large', extractorVersion: OVERSIZED_FILE_VERSION }
     : { skipReason: null, extractorVersion: format.extractorVersion };
 }

@@ -9,13 +9,18 @@ const APP_STORAGE_PREFIX = /^Android\/(data|obb)(\/|$)/;
 /** An exclusion wins over a root. A root is scanned even if it is itself hidden. */
 export function isDirectoryInScope(directoryPath: string, scope: IndexScope): boolean {
   return (
-    !scope.excludedPaths.some((excludedPath) => isWithinDirectory(directoryPath, excludedPath)) &&
+    findCoveringExclusion(directoryPath, scope) === undefined &&
     scope.rootPaths.some((rootPath) => isScannedFromRoot(directoryPath, rootPath))
   );
 }
 
 export function isFileInScope(filePath: string, scope: IndexScope): boolean {
   return isDirectoryInScope(getParentPath(filePath), scope);
+}
+
+/** Returns the exclusion that is `path` or contains it. */
+export function findCoveringExclusion(path: string, scope: IndexScope): string | undefined {
+  return scope.excludedPaths.find((excludedPath) => isWithinDirectory(path, excludedPath));
 }
 
 function isScannedFromRoot(directoryPath: string, rootPath: string): boolean {

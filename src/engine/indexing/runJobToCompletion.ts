@@ -1,7 +1,5 @@
 import type { Indexer } from './Indexer';
-import type { IndexJob, IndexJobKind, IndexJobState } from './IndexJob';
-
-const FINAL_STATES: readonly IndexJobState[] = ['done', 'cancelled', 'failed'];
+import { isJobFinished, type IndexJob, type IndexJobKind } from './IndexJob';
 
 /**
  * Starts a job, or joins the current one, and resolves with its final snapshot. A job that finds
@@ -15,11 +13,11 @@ export async function runJobToCompletion(indexer: Indexer, kind: IndexJobKind): 
 function runJob(indexer: Indexer, kind: IndexJobKind): Promise<IndexJob> {
   return new Promise((resolve) => {
     indexer.startJob(kind);
-    const unsubscribe = indexer.jobStore.subscribe(resolveIfFinal);
-    resolveIfFinal(indexer.jobStore.getState());
+    const unsubscribe = indexer.jobStore.subscribe(resolveIfFinished);
+    resolveIfFinished(indexer.jobStore.getState());
 
-    function resolveIfFinal(job: IndexJob): void {
-      if (FINAL_STATES.includes(job.state)) {
+    function resolveIfFinished(job: IndexJob): void {
+      if (isJobFinished(job)) {
         unsubscribe();
         resolve(job);
       }

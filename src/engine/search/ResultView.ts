@@ -2,6 +2,11 @@ import type { FileType } from '../fileTypes';
 
 export const RESULT_PAGE_SIZE = 50;
 
+/** `brief` shows a file as its snippets, and `full` as its whole text. */
+export const RESULT_MODES = ['brief', 'full'] as const;
+
+export type ResultMode = (typeof RESULT_MODES)[number];
+
 export type SortKey = 'relevance' | 'name' | 'modified' | 'size' | 'type';
 
 export interface ResultSort {
@@ -34,3 +39,5 @@ export const EMPTY_FILTER: ResultFilter = {
   maxSizeBytes: null,
   directoryPrefix: null,
 };
+
+export const DEFAULT_VIEW: ResultView = { sort: DEFAULT_SORT, filter: EMPTY_FILTER };

@@ -1,12 +1,8 @@
 import { createWriteQueue, type WriteQueue } from '../../database/createWriteQueue';
+import { isCorruptionError } from '../../database/isCorruptionError';
 import { queryNumber } from '../../database/queryNumber';
 import { runMigrations } from '../../database/runMigrations';
-import {
-  DatabaseError,
-  type ConnectionRole,
-  type Database,
-  type DatabaseProvider,
-} from '../../ports/Database';
+import type { ConnectionRole, Database, DatabaseProvider } from '../../ports/Database';
 import { readLastContentId } from './contentRows';
 import { INDEX_MIGRATIONS } from './indexSchema';
 
@@ -44,10 +40,6 @@ export interface IndexDatabase {
   checkIntegrity(): Promise<void>;
   /** Waits for the queued writes. */
   close(): Promise<void>;
-}
-
-export function isCorruptionError(error: unknown): boolean {
-  return error instanceof DatabaseError && error.code === 'corrupt';
 }
 
 /** Once the database is open, each call that finds it corrupt also calls `onCorruption`. */

@@ -6,9 +6,10 @@
 import { createStore } from 'zustand/vanilla';
 
 import type { WriteQueue } from '../../database/createWriteQueue';
+import { isCorruptionError } from '../../database/isCorruptionError';
 import type { Database, DatabaseProvider } from '../../ports/Database';
 import type { ReadonlyStore } from '../ReadonlyStore';
-import { isCorruptionError, openIndexDatabase, type IndexDatabase } from './openIndexDatabase';
+import { openIndexDatabase, type IndexDatabase } from './openIndexDatabase';
 
 export interface RecoverableIndex {
   readonly resetCountStore: ReadonlyStore<number>;

@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import { isPatternSyntax } from '../../engine/query/SearchQuery';
 import { AppText, IconBadge, ListItem, SYNTAX_ICONS } from '../../ui';
-import { formatTime, joinDetails, SYNTAX_LABELS } from '../../ui/format';
+import { formatTime, joinDetails, RESULT_MODE_LABELS, SYNTAX_LABELS } from '../../ui/format';
 import { getHistoryEntryKey, type HistoryEntry } from '../../user-data/createSearchHistory';
 import { SwipeableRow } from './SwipeableRow';
 import { useSwipeToDelete } from './useSwipeToDelete';
@@ -42,7 +42,7 @@ export function HistoryRow({ entry, onRun, onDelete }: HistoryRowProps) {
         }
         description={joinDetails(
           SYNTAX_LABELS[syntax],
-          entry.mode === 'brief' ? 'Brief' : 'Full',
+          RESULT_MODE_LABELS[entry.mode],
           caseSensitive && 'Match case',
         )}
         value={

@@ -4,11 +4,11 @@ import { useState } from 'react';
 
 import {
   addRoot,
-  findCoveringExclusion,
   findCoveringRoot,
   hasScannedRoot,
   removeRoot,
 } from '../../domain/indexing/settingsUpdates';
+import { findCoveringExclusion } from '../../engine/indexing/indexScope';
 import { isWithinDirectory } from '../../engine/paths';
 import { useVolumes } from '../../state/useVolumes';
 import { ConfirmDialog, haptics } from '../../ui';

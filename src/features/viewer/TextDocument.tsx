@@ -1,9 +1,9 @@
 import { useState } from 'react';
 
 import type { SearchQuery } from '../../engine/query/SearchQuery';
+import type { ResultMode } from '../../engine/search/ResultView';
 import type { DocumentOutline } from '../../engine/storage/IndexReader';
 import { ContentPane } from '../../ui';
-import type { ResultMode } from '../../user-data/createSearchHistory';
 import { FailureNotice } from './DocumentNotice';
 import { FullText } from './FullText';
 import { HitNavigator } from './hits/HitNavigator';

@@ -2,6 +2,7 @@ import type { PageKind } from '../../engine/extraction/Format';
 import type { FileType } from '../../engine/fileTypes';
 import { getExtension } from '../../engine/paths';
 import type { QuerySyntax } from '../../engine/query/SearchQuery';
+import { RESULT_MODES, type ResultMode } from '../../engine/search/ResultView';
 import { formatNumber } from './numbers';
 
 export const DETAIL_SEPARATOR = ' · ';
@@ -27,6 +28,13 @@ export const SYNTAX_LABELS: Record<QuerySyntax, string> = {
   regex: 'Regex',
   grep: 'Grep',
 };
+
+export const RESULT_MODE_LABELS: Record<ResultMode, string> = { brief: 'Brief', full: 'Full' };
+
+export const RESULT_MODE_OPTIONS = RESULT_MODES.map((value) => ({
+  value,
+  label: RESULT_MODE_LABELS[value],
+}));
 
 const PAGE_KIND_LABELS: Record<PageKind, string> = {
   page: 'Page',

@@ -1,13 +1,9 @@
-import { isWithinDirectory } from '../../engine/paths';
+import { findVolume } from '../../engine/paths';
 import type { StorageVolume } from '../../ports/FileSystem';
 import { hasRightToLeftText, LEFT_TO_RIGHT_MARK } from './textSegments';
 
 export function formatVolumeName(volume: StorageVolume): string {
   return volume.kind === 'internal' ? 'Internal storage' : volume.label || 'SD card';
-}
-
-function findVolume(path: string, volumes: readonly StorageVolume[]): StorageVolume | undefined {
-  return volumes.find((volume) => isWithinDirectory(path, volume.path));
 }
 
 /** "Internal storage/Download". A path on no mounted volume is returned unchanged. */

@@ -1,5 +1,5 @@
 import type { SkipReason } from '../../engine/extraction/ExtractionError';
-import { BYTES_PER_MB } from '../../engine/indexing/IndexSettings';
+import { exceedsSizeLimit } from '../../engine/indexing/IndexSettings';
 import { formatSize } from './numbers';
 
 /** Short enough for a chip. */
@@ -32,7 +32,7 @@ interface FileSizeDetails {
 
 /** A file under the user's limit can be `too large` once unpacked, so the limit is not always named. */
 export function formatSkipReason(skipReason: SkipReason, size?: FileSizeDetails): string {
-  if (skipReason === 'too large' && size && size.sizeBytes > size.maxFileSizeMb * BYTES_PER_MB) {
+  if (skipReason === 'too large' && size && exceedsSizeLimit(size.sizeBytes, size.maxFileSizeMb)) {
     return `${formatSize(size.sizeBytes)}, over your ${size.maxFileSizeMb} MB limit`;
   }
   return SKIP_REASON_DESCRIPTIONS[skipReason];

@@ -1,7 +1,12 @@
 import type { TextRange } from '../../engine/analysis/TextChunk';
 import type { Snippet } from '../../engine/search/SearchEngine';
 import { DETAIL_SEPARATOR } from './labels';
-import { findCharacterBoundary, shiftRanges, splitByHighlights } from './textSegments';
+import {
+  findCharacterBoundary,
+  FULL_WIDTH_PATTERN,
+  shiftRanges,
+  splitByHighlights,
+} from './textSegments';
 
 export type SnippetContent = Pick<
   Snippet,
@@ -10,7 +15,7 @@ export type SnippetContent = Pick<
 
 /** In Latin characters. A full-width character counts as two. */
 const MAX_LEADING_WIDTH = 35;
-const FULL_WIDTH_PATTERN = /[\u2E80-\uA4CF\uAC00-\uD7A3\uF900-\uFAFF\uFF00-\uFF60]/;
+
 /** The most text that is dropped in order to start at a whole word. */
 const MAX_PARTIAL_WORD_LENGTH = 15;
 

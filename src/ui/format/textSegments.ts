@@ -10,6 +10,9 @@ interface TextSegment {
 /** Invisible. At the start of a text, it makes the paragraph left to right. */
 export const LEFT_TO_RIGHT_MARK = '\u200E';
 
+/** CJK and Hangul characters, which are about twice as wide as Latin ones. */
+export const FULL_WIDTH_PATTERN = /[\u2E80-\uA4CF\uAC00-\uD7A3\uF900-\uFAFF\uFF00-\uFF60]/;
+
 /** A combining mark, a zero-width joiner or the second half of a surrogate pair. */
 const CONTINUATION_PATTERN = /\p{M}|\u200D|[\uDC00-\uDFFF]/u;
 const LETTER_PATTERN = /\p{L}/u;

@@ -1,13 +1,13 @@
 /** A part name is a path inside an archive, without a leading slash. */
 
-const NON_ASCII_CHARACTER = /[^ -~]/;
+import { isAscii } from '../../analysis/foldText';
 
 /** Returns a key that is equal for all spellings of a part name. */
 export function getPartKey(partName: string): string {
   const path = decodePercentEncoding(partName).replaceAll('\\', '/').toLowerCase();
   const key = path.startsWith('/') ? path.slice(1) : path;
   // An archive that was zipped on macOS has decomposed accents in its entry names.
-  return NON_ASCII_CHARACTER.test(key) ? key.normalize('NFC') : key;
+  return isAscii(key) ? key : key.normalize('NFC');
 }
 
 /** Resolves a relative or absolute URI reference found in `sourcePartName`, without its fragment. */

@@ -1,3 +1,5 @@
+import { MAX_CODE_POINT } from '../../analysis/characterClasses';
+
 /** The characters of the Symbol font from code 0x20, 32 in a row. A space marks an unused code. */
 const SYMBOL_FONT_CHARACTERS = [
   ' !∀#∃%&∋()∗+,−./0123456789:;<=>?',
@@ -10,7 +12,6 @@ const SYMBOL_FONT_CHARACTERS = [
 ].join('');
 
 const FIRST_SYMBOL_CODE = 0x20;
-const MAX_CODE_POINT = 0x10ffff;
 
 /** Word stores the codes of a symbol font at U+F000 to U+F0FF. */
 const PRIVATE_USE_CODE = /^F0[0-9A-F]{2}$/i;

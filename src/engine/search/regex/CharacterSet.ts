@@ -1,3 +1,5 @@
+import { MAX_CODE_POINT } from '../../analysis/characterClasses';
+
 /** An inclusive range of code points. */
 type CodePointRange = readonly [first: number, last: number];
 
@@ -6,7 +8,6 @@ export type CharacterSet = readonly CodePointRange[];
 
 const LINE_FEED = 0x0a;
 const MAX_ASCII = 0x7f;
-const MAX_CODE_POINT = 0x10ffff;
 
 /** GLOB and Hermes test the ranges of a class one by one, and `\w` has 800. */
 const MAX_NON_ASCII_RANGE_COUNT = 8;

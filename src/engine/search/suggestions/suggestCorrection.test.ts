@@ -1,10 +1,10 @@
 import { createIndexedEngine } from '../../../../test/support/createIndexedEngine';
 import type { FileTree } from '../../../../test/support/createTestStorage';
-import { DEFAULT_TOKEN_GAP, type QuerySyntax } from '../../query/SearchQuery';
+import { buildQuery, type QuerySyntax } from '../../query/SearchQuery';
 
 async function correctQuery(files: FileTree, text: string, syntax: QuerySyntax = 'simple') {
   const { engine } = await createIndexedEngine(files);
-  const query = { text, syntax, caseSensitive: false, maxTokenGap: DEFAULT_TOKEN_GAP };
+  const query = buildQuery(text, { syntax });
   return engine.searchEngine.suggestCorrection(query);
 }
 

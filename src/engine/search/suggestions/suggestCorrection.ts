@@ -2,7 +2,7 @@ import type { Database } from '../../../ports/Database';
 import { getNextOffset, skipClass } from '../../analysis/characterClasses';
 import { foldCase, foldText, getOriginalRange } from '../../analysis/foldText';
 import type { TextRange } from '../../analysis/TextChunk';
-import { isPatternSyntax, type SearchQuery } from '../../query/SearchQuery';
+import { isPatternSyntax, LOGICAL_OPERATORS, type SearchQuery } from '../../query/SearchQuery';
 import { throwIfAborted } from '../../scheduling';
 import { countTermFiles } from '../../storage/search/vocabulary';
 import type { Suggestion } from '../SearchEngine';
@@ -12,8 +12,6 @@ import { findSpellings } from './findSpellings';
 /** A shorter word resembles too many others, and a number one digit off is a different number. */
 const CORRECTABLE_WORD = /^\P{Nd}{3,40}$/u;
 const CAPITAL_LETTER = /\p{Lu}/u;
-const LOGICAL_OPERATOR = /^(?:AND|OR|NOT)$/;
-
 const MAX_UNKNOWN_WORD_COUNT = 4;
 
 /** Each attempt runs a search. A later one helps where the nearest word is in the wrong files. */
@@ -59,7 +57,7 @@ function listCorrectableTokens(query: SearchQuery): QueryToken[] {
   while (start < text.length) {
     const end = skipClass(text, start, 'word');
     const word = text.slice(start, end);
-    const isOperator = query.syntax === 'logical' && LOGICAL_OPERATOR.test(word);
+    const isOperator = query.syntax === 'logical' && LOGICAL_OPERATORS.includes(word);
     const isPrefix = text[end] === '*';
     if (CORRECTABLE_WORD.test(word) && !isOperator && !isPrefix) {
       tokens.push({ term: foldCase(word), ...getOriginalRange(foldedText, { start, end }) });

@@ -3,7 +3,7 @@ import { memo } from 'react';
 import { useStore } from 'zustand';
 
 import type { SortedEntry } from '../../../domain/file-operations/listSortedEntries';
-import { isWithinDirectory } from '../../../engine/paths';
+import { findCoveringExclusion } from '../../../engine/indexing/indexScope';
 import { STORAGE_QUERY_SCOPE } from '../../../state/queryKeys';
 import { useRuntime } from '../../../state/RuntimeContext';
 import { DirectoryBadge, FileNameText, ListItem } from '../../../ui';
@@ -25,8 +25,9 @@ export const DirectoryRow = memo(function DirectoryRow({
 }: DirectoryRowProps) {
   const { indexManager, services } = useRuntime();
   const entryCount = useEntryCount(path);
-  const isExcluded = useStore(indexManager.store, ({ settings }) =>
-    settings.excludedPaths.some((excludedPath) => isWithinDirectory(path, excludedPath)),
+  const isExcluded = useStore(
+    indexManager.store,
+    ({ settings }) => findCoveringExclusion(path, settings) !== undefined,
   );
 
   return (

@@ -5,7 +5,7 @@ import {
   listSortedEntries,
   type SortedEntry,
 } from '../../../domain/file-operations/listSortedEntries';
-import { getParentPath, isWithinDirectory } from '../../../engine/paths';
+import { findVolume, getParentPath } from '../../../engine/paths';
 import type { StorageVolume } from '../../../ports/FileSystem';
 import { STORAGE_QUERY_SCOPE } from '../../../state/queryKeys';
 import { useRuntime } from '../../../state/RuntimeContext';
@@ -85,7 +85,7 @@ export function useDirectoryBrowser({
 
 /** A path on no mounted volume resolves to the root of the first one. */
 function resolveDirectory(path: string, volumes: readonly StorageVolume[]) {
-  const volume = volumes.find((candidate) => isWithinDirectory(path, candidate.path));
+  const volume = findVolume(path, volumes);
   return volume
     ? { volume, directoryPath: path }
     : { volume: volumes[0], directoryPath: volumes[0]?.path };

@@ -17,13 +17,8 @@ import {
   useIsCompact,
   type ColorPair,
 } from '../../../ui';
-import { SYNTAX_LABELS } from '../../../ui/format';
+import { RESULT_MODE_OPTIONS, SYNTAX_LABELS } from '../../../ui/format';
 import { useSearchSession, useSearchState } from '../SearchSessionContext';
-
-const MODE_OPTIONS = [
-  { value: 'brief', label: 'Brief' },
-  { value: 'full', label: 'Full' },
-] as const;
 
 export function QueryOptionsBar() {
   const { setMode } = useSearchSession();
@@ -34,7 +29,12 @@ export function QueryOptionsBar() {
         <SyntaxButton />
         <MatchCaseToggle />
       </View>
-      <SegmentedButton label="Result mode" options={MODE_OPTIONS} value={mode} onChange={setMode} />
+      <SegmentedButton
+        label="Result mode"
+        options={RESULT_MODE_OPTIONS}
+        value={mode}
+        onChange={setMode}
+      />
     </View>
   );
 }

@@ -3,6 +3,7 @@ import Timer from 'lucide-react-native/icons/timer';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 
+import { PATTERN_TIMEOUT_MS } from '../../../engine/search/regex/compilePatternQuery';
 import {
   AppText,
   Banner,
@@ -19,8 +20,7 @@ import { formatCount, formatNumber } from '../../../ui/format';
 import { useSearchSession, useSearchState } from '../SearchSessionContext';
 import { countPages, type LoadedResults } from '../session/loadResults';
 
-export const PARTIAL_RESULTS_MESSAGE =
-  'The search stopped after 5 seconds. Add a plain word to narrow it down.';
+export const PARTIAL_RESULTS_MESSAGE = `The search stopped after ${PATTERN_TIMEOUT_MS / 1000} seconds. Add a plain word to narrow it down.`;
 
 export function PartialResultsBanner() {
   return (

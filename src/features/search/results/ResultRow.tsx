@@ -4,11 +4,11 @@ import { memo } from 'react';
 import { Keyboard, View } from 'react-native';
 
 import type { FileSelection } from '../../../domain/file-operations/createFileSelection';
+import type { ResultMode } from '../../../engine/search/ResultView';
 import type { ResultItem, ResultSet } from '../../../engine/search/SearchEngine';
 import { useIsFileSelected } from '../../../state/useFileSelection';
 import { useOpenViewer } from '../../../state/useOpenViewer';
 import { createThemedStyles, haptics, IconButton, spacing } from '../../../ui';
-import type { ResultMode } from '../../../user-data/createSearchHistory';
 import { ResultSummary } from './ResultSummary';
 import { useHitCount } from './rowQueries';
 import { SnippetList } from './SnippetList';

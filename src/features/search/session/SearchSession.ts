@@ -1,7 +1,6 @@
 import type { SearchQuery } from '../../../engine/query/SearchQuery';
 import type { ReadonlyStore } from '../../../engine/ReadonlyStore';
-import type { ResultView } from '../../../engine/search/ResultView';
-import type { ResultMode } from '../../../user-data/createSearchHistory';
+import type { ResultMode, ResultView } from '../../../engine/search/ResultView';
 import type { SearchState } from './SearchState';
 
 export type QueryOptions = Omit<SearchQuery, 'text'>;

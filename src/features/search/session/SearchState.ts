@@ -1,6 +1,6 @@
 import type { QueryError } from '../../../engine/query/QueryError';
-import { DEFAULT_TOKEN_GAP, type SearchQuery } from '../../../engine/query/SearchQuery';
-import type { ResultMode } from '../../../user-data/createSearchHistory';
+import { buildQuery, type SearchQuery } from '../../../engine/query/SearchQuery';
+import type { ResultMode } from '../../../engine/search/ResultView';
 import type { LoadedResults } from './loadResults';
 
 /** The results are on screen only in `ready`. Every other phase keeps them, to return to. */
@@ -26,7 +26,7 @@ export interface SearchState {
 }
 
 export const INITIAL_SEARCH_STATE: SearchState = {
-  query: { text: '', syntax: 'simple', caseSensitive: false, maxTokenGap: DEFAULT_TOKEN_GAP },
+  query: buildQuery(''),
   queryError: null,
   mode: 'full',
   phase: 'ready',

@@ -4,8 +4,7 @@ import { buildNumberedFiles } from '../../../../test/support/buildNumberedFiles'
 import { createTestSearchSession } from '../../../../test/support/createTestSearchSession';
 import type { FileTree } from '../../../../test/support/createTestStorage';
 import { waitUntil } from '../../../../test/support/waitUntil';
-import { EMPTY_FILTER, type ResultView } from '../../../engine/search/ResultView';
-import { DEFAULT_VIEW } from './loadResults';
+import { DEFAULT_VIEW, EMPTY_FILTER, type ResultView } from '../../../engine/search/ResultView';
 
 const CUSTOM_VIEW: ResultView = {
   sort: { key: 'name', direction: 'descending' },

@@ -4,16 +4,14 @@ import {
   isFeatureAllowed,
   type SubscriptionLevel,
 } from '../../../domain/subscription/levelCapabilities';
-import type { IndexJob, IndexJobState } from '../../../engine/indexing/IndexJob';
+import { isJobFinished, type IndexJob } from '../../../engine/indexing/IndexJob';
+import { DEFAULT_VIEW } from '../../../engine/search/ResultView';
 import type { Runtime } from '../../../state/RuntimeContext';
-import { DEFAULT_VIEW } from './loadResults';
 import type { SearchSession } from './SearchSession';
 
 /** A batch of file actions reports every file. */
 const SYNC_THROTTLE_MS = 300;
 const CHECK_DEBOUNCE_MS = 1000;
-
-const FINAL_JOB_STATES: readonly IndexJobState[] = ['done', 'cancelled', 'failed'];
 
 /** Makes `session` follow the index and the subscription. Returns the function that ends it. */
 export function bindSessionToRuntime(
@@ -25,7 +23,7 @@ export function bindSessionToRuntime(
   const checkForChanges = debounce(() => void session.checkForChanges(), CHECK_DEBOUNCE_MS);
 
   function handleJobChange(job: IndexJob, previousJob: IndexJob): void {
-    if (job.state !== previousJob.state && FINAL_JOB_STATES.includes(job.state)) {
+    if (job.state !== previousJob.state && isJobFinished(job)) {
       void session.checkForChanges();
     }
   }

@@ -5,13 +5,14 @@ import { isEqual } from 'es-toolkit/predicate';
 import { createStore } from 'zustand/vanilla';
 
 import { isPatternSyntax, type SearchQuery } from '../../../engine/query/SearchQuery';
+import { DEFAULT_VIEW } from '../../../engine/search/ResultView';
 import type { SearchEngine } from '../../../engine/search/SearchEngine';
 import type { Clock } from '../../../ports/Clock';
 import type { SearchHistory } from '../../../user-data/createSearchHistory';
 import { createIndexSync } from './createIndexSync';
 import { createResultUpdater } from './createResultUpdater';
 import { createSearchRunner } from './createSearchRunner';
-import { DEFAULT_VIEW, releaseResults, searchFiles } from './loadResults';
+import { releaseResults, searchFiles } from './loadResults';
 import type { QueryOptions, SearchSession } from './SearchSession';
 import { INITIAL_SEARCH_STATE, type SearchState } from './SearchState';
 

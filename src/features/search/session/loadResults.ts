@@ -1,20 +1,13 @@
 /** A function here that rejects has released every result set that it created. */
 
 import type { SearchQuery } from '../../../engine/query/SearchQuery';
-import {
-  DEFAULT_SORT,
-  EMPTY_FILTER,
-  RESULT_PAGE_SIZE,
-  type ResultView,
-} from '../../../engine/search/ResultView';
+import { RESULT_PAGE_SIZE, type ResultView } from '../../../engine/search/ResultView';
 import type {
   ResultCounts,
   ResultItem,
   ResultSet,
   SearchEngine,
 } from '../../../engine/search/SearchEngine';
-
-export const DEFAULT_VIEW: ResultView = { sort: DEFAULT_SORT, filter: EMPTY_FILTER };
 
 export interface LoadedResults {
   readonly resultSet: ResultSet;

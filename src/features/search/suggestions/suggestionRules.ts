@@ -1,8 +1,11 @@
-import { isPatternSyntax, type SearchQuery } from '../../../engine/query/SearchQuery';
+import {
+  isPatternSyntax,
+  LOGICAL_OPERATORS,
+  type SearchQuery,
+} from '../../../engine/query/SearchQuery';
 import type { HistoryEntry } from '../../../user-data/createSearchHistory';
 
 const WORD_SEPARATOR = /[^\p{L}\p{M}\p{N}]/u;
-const LOGICAL_OPERATORS = ['AND', 'OR', 'NOT'];
 const MIN_PREFIX_LENGTH = 2;
 
 /** Returns the word that the query ends in, or `null` if it is not one to complete. */

@@ -1,12 +1,8 @@
 /** The wording for roots and exclusions. `volumes` are the mounted ones. */
 
-import {
-  findCoveringExclusion,
-  findCoveringRoot,
-  hasScannedRoot,
-} from '../../../domain/indexing/settingsUpdates';
-import type { IndexScope } from '../../../engine/indexing/indexScope';
-import { getFileName, getParentPath, isWithinDirectory } from '../../../engine/paths';
+import { findCoveringRoot, hasScannedRoot } from '../../../domain/indexing/settingsUpdates';
+import { findCoveringExclusion, type IndexScope } from '../../../engine/indexing/indexScope';
+import { findVolume, getFileName, getParentPath } from '../../../engine/paths';
 import type { StorageVolume } from '../../../ports/FileSystem';
 import {
   formatCount,
@@ -26,7 +22,7 @@ export function findVolumeAt(path: string, volumes: Volumes): StorageVolume | un
 }
 
 export function isMounted(path: string, volumes: Volumes): boolean {
-  return volumes.some((volume) => isWithinDirectory(path, volume.path));
+  return findVolume(path, volumes) !== undefined;
 }
 
 /** "Internal storage", "Diary", or "SD card 1A2B-3C4D" for a volume that is not mounted. */

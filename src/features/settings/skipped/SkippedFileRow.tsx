@@ -6,7 +6,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { BYTES_PER_MB } from '../../../engine/indexing/IndexSettings';
+import { exceedsSizeLimit } from '../../../engine/indexing/IndexSettings';
 import { getParentPath } from '../../../engine/paths';
 import type { IndexedFile } from '../../../engine/storage/IndexReader';
 import { useFileActions } from '../../../state/FileActionsContext';
@@ -75,7 +75,7 @@ function useMenuItems({ file, maxFileSizeMb }: SkippedFileRowProps): MenuItem[] 
   };
 
   return [
-    ...(file.sizeBytes > maxFileSizeMb * BYTES_PER_MB ? [sizeLimitItem] : []),
+    ...(exceedsSizeLimit(file.sizeBytes, maxFileSizeMb) ? [sizeLimitItem] : []),
     { icon: ExternalLink, label: 'Open externally', onPress: () => void openExternally(file) },
     { icon: FolderSearch, label: 'Show in folder', onPress: () => void showInDirectory(file) },
     { icon: Share2, label: 'Share', onPress: () => void shareFiles([file]) },

@@ -3,6 +3,7 @@ import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import type { ResultMode } from '../../../engine/search/ResultView';
 import {
   AppText,
   createThemedStyles,
@@ -15,14 +16,8 @@ import {
   SegmentedButton,
   spacing,
 } from '../../../ui';
-import { formatNumber } from '../../../ui/format';
-import type { ResultMode } from '../../../user-data/createSearchHistory';
+import { formatNumber, RESULT_MODE_OPTIONS } from '../../../ui/format';
 import type { DocumentHits } from './useDocumentHits';
-
-const MODE_OPTIONS = [
-  { value: 'brief', label: 'Brief' },
-  { value: 'full', label: 'Full' },
-] as const;
 
 const OUTER_RADIUS = MIN_TOUCH_TARGET / 2;
 const MAX_LARGE_LABEL_LENGTH = 10;
@@ -47,7 +42,7 @@ export function HitNavigator({ mode, onChangeMode, ...arrowProps }: HitNavigator
     <View style={[styles.bar, { paddingBottom: Math.max(bottom + spacing.sm, spacing.md) }]}>
       <SegmentedButton
         label="View mode"
-        options={MODE_OPTIONS}
+        options={RESULT_MODE_OPTIONS}
         value={mode}
         onChange={onChangeMode}
       />

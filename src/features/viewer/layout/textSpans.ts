@@ -1,7 +1,7 @@
-import { findCharacterBoundary } from '../../../ui/format';
+import { findCharacterBoundary, FULL_WIDTH_PATTERN } from '../../../ui/format';
 import { HIDDEN_CHARACTER, type TextSpan } from './DocumentBlock';
 
-const FULL_WIDTH_PATTERN = /[\u2E80-\uA4CF\uAC00-\uD7A3\uF900-\uFAFF\uFF00-\uFF60]/g;
+const FULL_WIDTH_CHARACTERS = new RegExp(FULL_WIDTH_PATTERN, 'g');
 
 /** Each matches up to the last boundary of its kind. The best kind is first. */
 const BOUNDARY_PATTERNS = [
@@ -12,7 +12,7 @@ const BOUNDARY_PATTERNS = [
 
 /** Returns the number of monospace columns that `text` takes. */
 export function countColumns(text: string): number {
-  const fullWidthCount = text.match(FULL_WIDTH_PATTERN)?.length ?? 0;
+  const fullWidthCount = text.match(FULL_WIDTH_CHARACTERS)?.length ?? 0;
   return removeHiddenCharacters(text).length + fullWidthCount;
 }
 
