@@ -1,3 +1,4 @@
+import { mapValues } from 'es-toolkit/object';
 import { strFromU8, strToU8, unzipSync, zipSync, type Zippable } from 'fflate';
 
 /** The content of each part, by part name. */
@@ -21,10 +22,7 @@ export function editZip(
   archive: Uint8Array,
   editParts: (parts: Readonly<Record<string, string>>) => Parts,
 ): Uint8Array {
-  const entries = Object.entries(unzipSync(archive));
-  return buildZip(
-    editParts(Object.fromEntries(entries.map(([name, bytes]) => [name, strFromU8(bytes)]))),
-  );
+  return buildZip(editParts(mapValues(unzipSync(archive), (bytes) => strFromU8(bytes))));
 }
 
 /** Returns a copy of an archive of text parts, with `editPart` applied to each. */

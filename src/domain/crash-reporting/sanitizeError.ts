@@ -3,6 +3,8 @@
  * each can hold a path, a query or file text. Whatever is not recognized is dropped.
  */
 
+import { takeWhile } from 'es-toolkit/array';
+
 import type { CrashReport } from '../../ports/CrashReporter';
 
 const ERROR_TYPE_PATTERN = /^[A-Za-z]*(?:Error|Exception)$/;
@@ -31,6 +33,5 @@ function listStackFrames({ message, stack = '' }: Error): string[] {
 
   // Text after the frames, such as an appended cause, can also have lines that look like frames.
   const lines = stack.slice(header.length).split('\n');
-  const endIndex = lines.findIndex((line) => !STACK_FRAME_PATTERN.test(line));
-  return (endIndex === -1 ? lines : lines.slice(0, endIndex)).map((line) => line.trim());
+  return takeWhile(lines, (line) => STACK_FRAME_PATTERN.test(line)).map((line) => line.trim());
 }

@@ -1,3 +1,5 @@
+import { without } from 'es-toolkit/array';
+import { noop } from 'es-toolkit/function';
 import * as v from 'valibot';
 
 import type { Indexer } from '../../engine/indexing/Indexer';
@@ -34,9 +36,9 @@ export function createTemporaryFileJournal(
 
   /** The path stays recorded until a listing proves that its file is gone. */
   async function deleteTemporaryFile(temporaryPath: string): Promise<void> {
-    await fileSystem.deleteFile(temporaryPath).catch(ignoreError);
+    await fileSystem.deleteFile(temporaryPath).catch(noop);
     if ((await indexer.checkFile(temporaryPath)) === 'missing') {
-      await record.updateValue((paths) => paths.filter((path) => path !== temporaryPath));
+      await record.updateValue((paths) => without(paths, temporaryPath));
     }
   }
 
@@ -44,11 +46,11 @@ export function createTemporaryFileJournal(
     async runWithTemporaryPath(directoryPath, callback) {
       const temporaryPath = joinPath(directoryPath, createTemporaryName());
       // A full disk fails this write, and must not stop a move that would free space.
-      await record.updateValue((paths) => [...paths, temporaryPath]).catch(ignoreError);
+      await record.updateValue((paths) => [...paths, temporaryPath]).catch(noop);
       try {
         return await callback(temporaryPath);
       } finally {
-        await deleteTemporaryFile(temporaryPath).catch(ignoreError);
+        await deleteTemporaryFile(temporaryPath).catch(noop);
       }
     },
     async deleteTemporaryFiles() {
@@ -60,8 +62,4 @@ export function createTemporaryFileJournal(
 /** The name does not include the target's, which can already be as long as the limit. */
 function createTemporaryName(): string {
   return `.file-content-search-${Math.random().toString(36).slice(2)}.tmp`;
-}
-
-function ignoreError(): undefined {
-  return undefined;
 }

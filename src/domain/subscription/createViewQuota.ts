@@ -1,4 +1,5 @@
 import dayjs from 'dayjs';
+import { difference, intersection } from 'es-toolkit/array';
 
 import type { FileChange, Indexer } from '../../engine/indexing/Indexer';
 import type { Clock } from '../../ports/Clock';
@@ -41,11 +42,11 @@ export function createViewQuota({
 
   const removeFileChangeListener = indexer.addFileChangeListener((change) => {
     const usage = usageRecord.getValue();
-    const stalePaths = listStalePaths(change).filter((path) => usage.viewedPaths.includes(path));
+    const stalePaths = intersection(listStalePaths(change), usage.viewedPaths);
     if (stalePaths.length === 0) {
       return;
     }
-    const viewedPaths = usage.viewedPaths.filter((path) => !stalePaths.includes(path));
+    const viewedPaths = difference(usage.viewedPaths, stalePaths);
     if (change.kind === 'moved' && stalePaths.includes(change.sourcePath)) {
       viewedPaths.push(change.targetPath);
     }

@@ -1,10 +1,4 @@
-import {
-  formatDate,
-  formatDateTime,
-  formatDayHeading,
-  formatElapsedTime,
-  formatRelativeTime,
-} from './dates';
+import { formatDate, formatDateTime, formatDayHeading, formatElapsedTime } from './dates';
 
 // A timestamp without an offset is parsed in the local time zone.
 const CURRENT_TIME_MS = Date.parse('2027-01-08T09:30');
@@ -32,18 +26,6 @@ test.each([
   { time: '2027-01-04T18:40', expected: 'Jan 4 at 18:40' },
 ])('the date and time of $time is "$expected"', ({ time, expected }) => {
   expect(formatDateTime(Date.parse(time), CURRENT_TIME_MS)).toBe(expected);
-});
-
-test.each([
-  { time: '2027-01-08T09:35', expected: 'just now' },
-  { time: '2027-01-08T09:29:01', expected: 'just now' },
-  { time: '2027-01-08T09:25', expected: '5 min ago' },
-  { time: '2027-01-08T08:30', expected: '1 hour ago' },
-  { time: '2027-01-07T09:31', expected: '23 hours ago' },
-  { time: '2027-01-07T09:30', expected: 'yesterday' },
-  { time: '2027-01-04T09:30', expected: 'Jan 4' },
-])('the relative time of $time is "$expected"', ({ time, expected }) => {
-  expect(formatRelativeTime(Date.parse(time), CURRENT_TIME_MS)).toBe(expected);
 });
 
 test.each([

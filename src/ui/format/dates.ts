@@ -2,8 +2,6 @@
 
 import dayjs from 'dayjs';
 
-import { formatCount } from './numbers';
-
 function findDayName(timeMs: number, currentTimeMs: number): 'Today' | 'Yesterday' | null {
   const today = dayjs(currentTimeMs);
   if (today.isSame(timeMs, 'day')) {
@@ -40,30 +38,11 @@ export function formatTime(timeMs: number): string {
   return dayjs(timeMs).format('H:mm');
 }
 
-function formatDateInSentence(timeMs: number, currentTimeMs: number): string {
-  return (
-    findDayName(timeMs, currentTimeMs)?.toLowerCase() ?? formatShortDate(timeMs, currentTimeMs)
-  );
-}
-
 /** Continues a sentence: "today at 9:25", "Jan 4 at 18:40". */
 export function formatDateTime(timeMs: number, currentTimeMs: number): string {
-  return `${formatDateInSentence(timeMs, currentTimeMs)} at ${formatTime(timeMs)}`;
-}
-
-/** Continues a sentence: "just now", "5 min ago", "3 hours ago", "yesterday", "Jan 4". */
-export function formatRelativeTime(timeMs: number, currentTimeMs: number): string {
-  const minuteCount = dayjs(currentTimeMs).diff(timeMs, 'minute');
-  if (minuteCount < 1) {
-    return 'just now';
-  }
-  if (minuteCount < 60) {
-    return `${minuteCount} min ago`;
-  }
-  const hourCount = Math.floor(minuteCount / 60);
-  return hourCount < 24
-    ? `${formatCount(hourCount, 'hour')} ago`
-    : formatDateInSentence(timeMs, currentTimeMs);
+  const date =
+    findDayName(timeMs, currentTimeMs)?.toLowerCase() ?? formatShortDate(timeMs, currentTimeMs);
+  return `${date} at ${formatTime(timeMs)}`;
 }
 
 /** "0:06", "2:14", "1:02:14" */

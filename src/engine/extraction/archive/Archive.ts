@@ -1,3 +1,5 @@
+import { sumBy } from 'es-toolkit/math';
+
 import { DocumentReadError } from '../../../ports/DocumentReadError';
 import type { ZipArchive, ZipReader } from '../../../ports/ZipReader';
 import type { FileMetadata } from '../../FileMetadata';
@@ -22,9 +24,7 @@ export function createArchiveExtractor(
   return async function* extractArchive(file, services, signal) {
     const zipArchive = await openZipArchive(file, services);
     try {
-      checkInflatedSize(
-        zipArchive.entries.reduce((sum, entry) => sum + entry.inflatedSizeBytes, 0),
-      );
+      checkInflatedSize(sumBy(zipArchive.entries, (entry) => entry.inflatedSizeBytes));
       yield* extractParts(createArchive(zipArchive, services.zipReader, signal));
     } catch (error) {
       const isBinaryPart = error instanceof ExtractionError && error.skipReason === 'binary';

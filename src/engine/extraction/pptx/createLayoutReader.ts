@@ -1,3 +1,5 @@
+import { memoize } from 'es-toolkit/function';
+
 import type { Archive } from '../archive/Archive';
 import { findPartNames, readRelationships } from '../ooxml/relationships';
 import { readShapes } from './readShapes';
@@ -7,12 +9,12 @@ export type ReadLayoutText = (layoutPartName: string) => Promise<string>;
 
 /** Reads each layout and master once. */
 export function createLayoutReader(archive: Archive): ReadLayoutText {
-  const readMasterText = cacheByPartName(async (partName) => {
+  const readMasterText = memoize(async (partName: string) => {
     const master = await readShapes(archive, partName, 'template');
     return master.text;
   });
 
-  return cacheByPartName(async (partName) => {
+  return memoize(async (partName: string) => {
     const layout = await readShapes(archive, partName, 'template');
     const relationships = await readRelationships(archive, partName);
     const [masterPartName] = findPartNames(relationships, 'slideMaster');
@@ -20,13 +22,4 @@ export function createLayoutReader(archive: Archive): ReadLayoutText {
       ? layout.text + (await readMasterText(masterPartName))
       : layout.text;
   });
-}
-
-function cacheByPartName(readText: ReadLayoutText): ReadLayoutText {
-  const textsByPartName = new Map<string, string>();
-  return async (partName) => {
-    const text = textsByPartName.get(partName) ?? (await readText(partName));
-    textsByPartName.set(partName, text);
-    return text;
-  };
 }

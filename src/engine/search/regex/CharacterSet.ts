@@ -1,3 +1,5 @@
+import { range, sumBy } from 'es-toolkit/math';
+
 import { MAX_CODE_POINT } from '../../analysis/characterClasses';
 
 /** An inclusive range of code points. */
@@ -53,17 +55,17 @@ export function removeLineFeed(set: CharacterSet): CharacterSet {
 }
 
 export function countCharacters(set: CharacterSet): number {
-  return set.reduce((count, [first, last]) => count + last - first + 1, 0);
+  return sumBy(set, ([first, last]) => last - first + 1);
 }
 
 export function listCharacters(set: CharacterSet): string[] {
   return set.flatMap(([first, last]) =>
-    Array.from({ length: last - first + 1 }, (_, index) => String.fromCodePoint(first + index)),
+    range(first, last + 1).map((codePoint) => String.fromCodePoint(codePoint)),
   );
 }
 
 /** Returns a class for a built-in `RegExp` with the `u` flag. */
 export function formatRegExpClass(set: CharacterSet): string {
-  const ranges = set.map((range) => range.map((bound) => `\\u{${bound.toString(16)}}`).join('-'));
+  const ranges = set.map((bounds) => bounds.map((bound) => `\\u{${bound.toString(16)}}`).join('-'));
   return `[${ranges.join('')}]`;
 }

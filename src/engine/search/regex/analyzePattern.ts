@@ -1,6 +1,7 @@
 /** Derives conditions that every non-empty match of a pattern satisfies. */
 
 import { uniqBy } from 'es-toolkit/array';
+import { sumBy } from 'es-toolkit/math';
 
 import { MAX_GLOB_MATCH_LENGTH } from '../../storage/search/readChunks';
 import {
@@ -127,8 +128,5 @@ function splitAtGaps(expansion: Expansion): Factor[] {
 }
 
 function estimateSelectivity(factor: Factor): number {
-  return factor.reduce(
-    (sum, set) => sum + Math.log1p(UNSELECTIVE_SET_SIZE / countCharacters(set)),
-    0,
-  );
+  return sumBy(factor, (set) => Math.log1p(UNSELECTIVE_SET_SIZE / countCharacters(set)));
 }

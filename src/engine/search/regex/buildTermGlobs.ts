@@ -1,5 +1,7 @@
 /** Derives from a pattern's factors the terms that the index must hold wherever it matches. */
 
+import { maxBy } from 'es-toolkit/array';
+
 import { normalizeName } from '../../analysis/fileNames';
 import { extendsCluster } from '../../analysis/foldCluster';
 import { listTerms, toIndexForm } from '../../analysis/indexForm';
@@ -50,9 +52,5 @@ function listTermGlobs(literal: string): string[] {
 }
 
 function selectLongest(globs: readonly string[]): string {
-  const getTermLength = (glob: string) => glob.replaceAll('*', '').length;
-  return globs.reduce(
-    (best, glob) => (getTermLength(glob) > getTermLength(best) ? glob : best),
-    '',
-  );
+  return maxBy(globs, (glob) => glob.replaceAll('*', '').length) ?? '';
 }

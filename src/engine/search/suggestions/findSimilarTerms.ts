@@ -4,6 +4,7 @@
  */
 
 import measureDistance from 'damerau-levenshtein';
+import { range } from 'es-toolkit/math';
 
 import type { Database } from '../../../ports/Database';
 import { getClassAt } from '../../analysis/characterClasses';
@@ -78,7 +79,7 @@ function listPrefixEdits(letters: readonly string[], prefixLength: number): stri
 /** Lists the characters near `letter` that can occur in a term. */
 function listAlphabet(letter: string): string[] {
   const firstCodePoint = Math.max(0, (letter.codePointAt(0) ?? 0) - ALPHABET_SPAN);
-  return Array.from({ length: 2 * ALPHABET_SPAN + 1 }, (_, index) => firstCodePoint + index)
+  return range(firstCodePoint, firstCodePoint + 2 * ALPHABET_SPAN + 1)
     .map((codePoint) => String.fromCodePoint(codePoint))
     .filter(
       (character) => getClassAt(character, 0) === 'word' && normalizeName(character) === character,

@@ -1,3 +1,5 @@
+import { range } from 'es-toolkit/math';
+
 import type { Database } from '../../../ports/Database';
 import { MAX_QUERY_LENGTH } from '../../query/SearchQuery';
 import { getChunkId } from '../../storage/indexSchema';
@@ -77,9 +79,7 @@ export async function readFirstWordHits(
   for (let round = 0; openScans.length > 0; round += 1) {
     const chunkCount = Math.max(round, 1);
     const chunkIds = openScans.flatMap(({ contentId, nextSequence }) =>
-      Array.from({ length: chunkCount }, (_id, index) =>
-        getChunkId(contentId, nextSequence + index),
-      ),
+      range(chunkCount).map((index) => getChunkId(contentId, nextSequence + index)),
     );
     const scannedChunks = await scanChunks(database, matcher, chunkIds, signal);
     openScans = openScans.filter((scan) => {

@@ -1,3 +1,4 @@
+import { range } from 'es-toolkit/math';
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -11,16 +12,14 @@ export function ListingSkeleton() {
   const [isVisible, setIsVisible] = useState(false);
 
   useEffect(() => {
-    const timeout = setTimeout(() => setIsVisible(true), DELAY_MS);
-    return () => clearTimeout(timeout);
+    const timer = setTimeout(() => setIsVisible(true), DELAY_MS);
+    return () => clearTimeout(timer);
   }, []);
 
   return (
     <View accessible aria-label="Loading" aria-busy style={styles.rows}>
       {isVisible &&
-        Array.from({ length: ROW_COUNT }, (_, rowIndex) => (
-          <SkeletonRow key={rowIndex} hasSnippet={false} />
-        ))}
+        range(ROW_COUNT).map((rowIndex) => <SkeletonRow key={rowIndex} hasSnippet={false} />)}
     </View>
   );
 }
