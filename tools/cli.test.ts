@@ -67,7 +67,7 @@ test.each([
   { line: '{"text": "[abc", "syntax": "regex"}', expectedError: 'invalid-regex' },
   { line: '{"text": "a", "resultPageNumber": 0}', expectedError: 'invalid-request' },
   { line: 'not JSON', expectedError: 'invalid-request' },
-])('search answers $line with $expectedError and continues', ({ line, expectedError }) => {
+])('search responds to $line with $expectedError and continues', ({ line, expectedError }) => {
   const { runWithIndex } = indexFiles({ 'a.txt': 'apple' });
 
   const responses = runWithIndex('search', `${line}\n{"text": "apple"}\n`);

@@ -23,6 +23,10 @@ jest.mock('expo-iap/build/ExpoIapModule', () => ({
   NATIVE_ERROR_CODES: {},
 }));
 
+/** `ProductDetails.RecurrenceMode` in the Play Billing Library. */
+const INFINITE_RECURRING = 1;
+const FINITE_RECURRING = 2;
+
 const billingClient = createAndroidBillingClient();
 
 function buildOffer(id: string, formattedPrice: string, recurrenceMode: number): SubscriptionOffer {
@@ -69,7 +73,10 @@ beforeEach(() => {
     {
       id: 'premium',
       platform: 'android',
-      subscriptionOffers: [buildOffer('trial', 'Free', 2), buildOffer('monthly', '$3.99', 1)],
+      subscriptionOffers: [
+        buildOffer('trial', 'Free', FINITE_RECURRING),
+        buildOffer('monthly', '$3.99', INFINITE_RECURRING),
+      ],
     },
   ]);
 });

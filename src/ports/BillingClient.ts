@@ -18,7 +18,7 @@ export interface BillingClient {
   /** Omits the products that the store does not sell. */
   listProducts(productIds: readonly string[]): Promise<StoreProduct[]>;
 
-  /** While offline, the store can answer from an incomplete cache. */
+  /** While offline, the store can respond from an incomplete cache. */
   listPurchases(): Promise<StorePurchase[]>;
 
   /** Resolves when the purchase dialog closes with a completed or pending purchase. */

@@ -42,7 +42,7 @@ export function useIsFileSelected(selection: FileSelection, path: string): boole
 }
 
 /** `listFiles` returns all `totalCount` files, not only the loaded ones. */
-export function useSelectionAppBarProps(
+export function useSelectionTopBarProps(
   selection: FileSelection,
   totalCount: number,
   listFiles: () => Promise<readonly FileMetadata[]>,

@@ -7,7 +7,7 @@ const entitlementSchema = v.object({
   verifiedAtMs: v.pipe(v.number(), v.safeInteger()),
 });
 
-/** The store's latest answer. Google Play gives the app no expiry date. */
+/** The store's latest response. Google Play gives the app no expiry date. */
 export type Entitlement = Readonly<v.InferOutput<typeof entitlementSchema>>;
 
 export const ENTITLEMENT_RECORD: RecordDefinition<Entitlement> = {

@@ -22,7 +22,7 @@ const indexSettingsSchema = v.object({
   maxFileSizeMb: maxFileSizeMbSchema,
 });
 
-/** `null` stands for the default settings, whose root is the device's internal volume. */
+/** `null` means the default settings, whose root is the device's internal volume. */
 export const INDEX_SETTINGS_RECORD: RecordDefinition<IndexSettings | null> = {
   key: 'indexSettings',
   schema: v.nullable(indexSettingsSchema),

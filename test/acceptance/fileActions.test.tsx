@@ -10,6 +10,7 @@ import {
 } from '../support/explorerSteps';
 import { launchApp, pressSystemBack } from '../support/launchApp';
 import { readFileTree, SD_CARD } from '../support/readFileTree';
+import { chooseViewerAction, openResult } from '../support/viewerSteps';
 import { waitUntil } from '../support/waitUntil';
 
 const FILES = { 'a.txt': 'apple', 'b.txt': 'banana' };
@@ -116,7 +117,7 @@ test('system Back in the directory picker keeps the selection', async () => {
   expect(await screen.findByText('2 selected')).toBeOnTheScreen();
 });
 
-test('one answer settles all conflicts with “Do the same for the rest”', async () => {
+test('one decision resolves all conflicts with “Do the same for the rest”', async () => {
   const { storage } = await launchApp({ files: { ...FILES, ...ARCHIVED_FILES } });
   await openExplorer();
   await selectAllFiles('a.txt');
@@ -240,15 +241,9 @@ test('an action is blocked once access has been revoked', async () => {
 describe('in the Viewer', () => {
   const files = { 'Inbox/lease.txt': 'deposit', 'Archive/old.txt': 'old' };
 
-  async function chooseViewerAction(actionLabel: string): Promise<void> {
-    await pressButton('More actions');
-    await userEvent.press(await screen.findByRole('menuitem', { name: actionLabel }));
-  }
-
   test('Show in folder opens the Explorer at the file', async () => {
     await launchApp({ files });
-    await searchFor('deposit');
-    await userEvent.press(await findResult('lease.txt'));
+    await openResult('deposit', 'lease.txt');
 
     await chooseViewerAction('Show in folder');
 

@@ -151,12 +151,19 @@ describe('a running job', () => {
     expect(await screen.findByText('Index updated: 2 files read')).toBeOnTheScreen();
   });
 
-  test('Pause keeps its progress, and Resume completes it', async () => {
-    const { releaseFile } = await startHeldJob();
+  test('Pause keeps its progress', async () => {
+    await startHeldJob();
 
     await pressButton('Pause');
     await screen.findByRole('heading', { name: 'Paused' });
+
     expect(screen.getByLabelText('Indexed: 1')).toBeOnTheScreen();
+  });
+
+  test('Resume completes it', async () => {
+    const { releaseFile } = await startHeldJob();
+    await pressButton('Pause');
+
     releaseFile();
     await pressButton('Resume');
 
@@ -235,9 +242,13 @@ describe('a full disk', () => {
     return { freeSpace: () => setMaxPageCount(100_000) };
   }
 
-  test('fails the job with a message, and the partial index answers queries', async () => {
+  test('fails the job with a message that counts the searchable files', async () => {
     await failJobOnFullDisk();
     expect(await screen.findByText(/You can already search the 1 indexed file/)).toBeOnTheScreen();
+  });
+
+  test('leaves the partial index searchable', async () => {
+    await failJobOnFullDisk();
 
     await pressButton('Search what’s ready');
     await searchFor('apple');

@@ -75,7 +75,7 @@ describe('on Basic', () => {
     expect(await screen.findByRole('button', { name: 'Sort' })).toBeOnTheScreen();
   });
 
-  test('the 11th full view of the day shows excerpts only', async () => {
+  test('the 11th full view of the day shows snippets only', async () => {
     await launchWithResults({ files: buildNumberedFiles(11, 'apple') });
     for (let rowIndex = 0; rowIndex < 10; rowIndex += 1) {
       await openNumberedResult(rowIndex);
@@ -90,7 +90,7 @@ describe('on Basic', () => {
     expect(screen.queryByTestId('document-text')).toBeNull();
   });
 
-  test('buying Premium from the excerpts opens the file in full', async () => {
+  test('buying Premium from the snippets opens the file in full', async () => {
     await launchWithResults({ prepareData: (runtime) => exhaustViewQuota(runtime) });
     await userEvent.press(await findResult('apple.txt'));
 

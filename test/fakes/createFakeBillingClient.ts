@@ -12,7 +12,7 @@ import {
 
 export interface FakeBillingState {
   readonly isReachable: boolean;
-  /** While it is `false`, requests stay unanswered. */
+  /** While it is `false`, requests stay pending. */
   readonly isResponding: boolean;
   readonly products: readonly StoreProduct[];
   readonly purchases: readonly StorePurchase[];

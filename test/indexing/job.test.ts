@@ -196,7 +196,7 @@ describe('a full disk', () => {
     return fixture;
   }
 
-  test('fails the job, and the partial index answers queries', async () => {
+  test('leaves the files that were indexed before the failure searchable', async () => {
     const { runJob, searchNames } = await createFullDiskFixture();
 
     const job = await runJob();

@@ -125,7 +125,7 @@ test('an exclusion returns its space to the system', async () => {
   expect(initialSizeBytes - readIndexBytes(storage).length).toBeGreaterThan(4_000_000);
 });
 
-test('the files of a lifted exclusion are indexed again', async () => {
+test('the files of a removed exclusion are indexed again', async () => {
   const fixture = await createIndexedFixture({ 'Doc/a.txt': 'apple' });
   await fixture.applySettings({ excludedPaths: [fixture.storage.resolvePath('Doc')] });
 

@@ -16,7 +16,7 @@ test('an update with nothing changed opens no file', async () => {
   expect(hooks.beforeRead).not.toHaveBeenCalled();
 });
 
-test('an update reads a new file and none of its neighbours', async () => {
+test('an update reads a new file and none of its siblings', async () => {
   const { storage, runJob, searchNames } = await createIndexedFixture({ 'a.txt': 'apple' });
   storage.writeFile('b.txt', 'apple');
 
@@ -148,13 +148,16 @@ test('a rebuild reads every readable file again', async () => {
 });
 
 describe('no entry is lost', () => {
-  test.each(['update', 'rebuild'] as const)('to an unmounted volume in a(n) %s', async (kind) => {
-    const fixture = await createIndexedFixture({ '../sd-card/Docs/a.txt': 'apple' });
-    fixture.unmountSdCard();
+  test.each(['update', 'rebuild'] as const)(
+    'to an unmounted volume during a job of kind %s',
+    async (kind) => {
+      const fixture = await createIndexedFixture({ '../sd-card/Docs/a.txt': 'apple' });
+      fixture.unmountSdCard();
 
-    expect(await fixture.runJob(kind)).toMatchObject({ state: 'done', queuedCount: 0 });
-    expect(await fixture.searchNames('apple')).toEqual(['a.txt']);
-  });
+      expect(await fixture.runJob(kind)).toMatchObject({ state: 'done', queuedCount: 0 });
+      expect(await fixture.searchNames('apple')).toEqual(['a.txt']);
+    },
+  );
 
   test('to a volume that is unmounted between the scan and the extraction', async () => {
     const fixture = await createIndexedFixture({ '../sd-card/a.txt': 'apple' });
@@ -165,7 +168,7 @@ describe('no entry is lost', () => {
     expect(await fixture.searchNames('apple')).toEqual(['a.txt']);
   });
 
-  test('to a volume that is away only while a rebuild reads its file', async () => {
+  test('to a volume that is unmounted only while a rebuild reads its file', async () => {
     const fixture = await createIndexedFixture({ '../sd-card/a.txt': 'apple' });
     fixture.hooks.beforeRead = (name) =>
       Promise.reject(new FileOperationError('read', 'not-found', name));
@@ -248,7 +251,7 @@ describe('no entry is lost', () => {
   });
 });
 
-test('a file that changed on a volume that went away is read when the volume returns', async () => {
+test('a file that changed on a volume that was unmounted is read once it is mounted', async () => {
   const fixture = await createIndexedFixture({ '../sd-card/a.txt': 'apple' });
   fixture.storage.writeFile('../sd-card/a.txt', 'banana');
   fixture.hooks.beforeRead = fixture.unmountSdCard;

@@ -57,7 +57,7 @@ describe.each([
     },
   );
 
-  test('Keep both passes over a number that is taken in another case', async () => {
+  test('Keep both skips a number that is taken in another case', async () => {
     const files = { ...CONFLICTING_FILES, 'Target/A (1).TXT': 'older' };
     const { storage, transferFiles } = await createTestFileOperations(files, {
       overrideFileSystem,
@@ -84,7 +84,7 @@ test('a file that is reached under another spelling never replaces itself', asyn
   expect(result).toMatchObject({ completedCount: 0, skippedCount: 1 });
 });
 
-test('a move into the file’s own directory is skipped without a question', async () => {
+test('a move into the file’s own directory is skipped without a prompt', async () => {
   const { transferFiles } = await createTestFileOperations({ 'Target/a.txt': 'apple' });
   const resolveConflict = createConflictResponder('keep-both');
 
@@ -121,7 +121,7 @@ test('a file never replaces a directory', async () => {
   expect(result).toMatchObject({ completedCount: 0, skippedCount: 1 });
 });
 
-test('Keep both for the rest numbers equally named sources after one question', async () => {
+test('Keep both for the rest numbers equally named sources after one prompt', async () => {
   const files = { 'One/a.txt': 'first', 'Two/A.txt': 'second', 'Three/a.txt': 'third' };
   const { storage, transferFiles } = await createTestFileOperations(files);
   const resolveConflict = createConflictResponder('keep-both', { appliesToRest: true });

@@ -5,11 +5,11 @@ import type { SubscriptionLevel } from './levelCapabilities';
 export interface SubscriptionState {
   /** What the user may do now: `verifiedLevel` within its grace period, and Basic outside it. */
   readonly level: SubscriptionLevel;
-  /** The level of the store's latest answer, which can be from an earlier launch. */
+  /** The level of the store's latest response, which can be from an earlier launch. */
   readonly verifiedLevel: SubscriptionLevel;
   readonly gracePeriodEndMs: number;
 
-  // These three are `null` without such a purchase, and until the store answers in this launch.
+  // These three are `null` without such a purchase, and until the store responds in this launch.
   readonly purchasedLevel: SubscriptionLevel | null;
   readonly pendingLevel: SubscriptionLevel | null;
   readonly suspendedLevel: SubscriptionLevel | null;

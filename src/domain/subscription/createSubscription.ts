@@ -1,6 +1,6 @@
 /**
  * Invariant: only a store response received while online changes the entitlement. Offline, Google
- * Play answers from a cache that can omit purchases.
+ * Play responds from a cache that can omit purchases.
  */
 
 import { createStore } from 'zustand/vanilla';

@@ -7,7 +7,7 @@ import type { SubscriptionLevel } from './levelCapabilities';
 const GRACE_PERIOD_HOURS = 7 * 24;
 const CLOCK_TOLERANCE_HOURS = 24;
 
-/** Returns the last instant at which `entitlement` holds without a new answer from the store. */
+/** Returns the last instant at which `entitlement` holds without a new response from the store. */
 export function getGracePeriodEndMs({ verifiedAtMs }: Entitlement): number {
   return dayjs(verifiedAtMs).add(GRACE_PERIOD_HOURS, 'hour').valueOf();
 }

@@ -113,7 +113,7 @@ export function createBatchWriter(
     }
   }
 
-  function flush(): Promise<void> {
+  function flushBatches(): Promise<void> {
     submitBatch();
     return lastWrite;
   }
@@ -142,8 +142,8 @@ export function createBatchWriter(
       ageTimer ??= setTimeout(submitBatch, MAX_BATCH_AGE_MS);
       return submitBatchIfFull();
     },
-    flush,
-    close: () => flush().finally(() => retainedIds.forEach(releaseContent)),
+    flush: flushBatches,
+    close: () => flushBatches().finally(() => retainedIds.forEach(releaseContent)),
   };
 }
 

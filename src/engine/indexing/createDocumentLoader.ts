@@ -32,7 +32,7 @@ export function createDocumentLoader(
     contentStore.retainContent(contentId);
     let isRetained = true;
 
-    function release(): Promise<void> {
+    function releaseDocument(): Promise<void> {
       if (isRetained) {
         isRetained = false;
         contentStore.releaseContent(contentId);
@@ -40,7 +40,7 @@ export function createDocumentLoader(
       }
       return Promise.resolve();
     }
-    return { kind: 'text', file, outline, release };
+    return { kind: 'text', file, outline, release: releaseDocument };
   }
 
   return {

@@ -76,7 +76,7 @@ export async function createIndexer(
   function applySettings(newSettings: IndexSettings): Promise<void> {
     settings = newSettings;
     // Queued before the event, so it runs between the aborted phase and the new scan.
-    const application = runTask(async () => {
+    const settingsApplied = runTask(async () => {
       if (await applyIndexRules(context)) {
         await deleteUnusedData();
       } else {
@@ -85,7 +85,7 @@ export async function createIndexer(
       }
     });
     sendEvent({ type: 'settingsChanged' });
-    return application;
+    return settingsApplied;
   }
 
   function startJob(kind: IndexJobKind): void {
@@ -98,7 +98,7 @@ export async function createIndexer(
     sendEvent({ type: 'start', phases: createJobPhases(context, kind) });
   }
 
-  function close(): Promise<void> {
+  function closeIndexer(): Promise<void> {
     sendEvent({ type: 'cancel' });
     return runTask(async () => {
       isClosed = true;
@@ -116,6 +116,6 @@ export async function createIndexer(
     pauseJob: () => sendEvent({ type: 'pause' }),
     resumeJob: () => sendEvent({ type: 'resume' }),
     cancelJob: () => sendEvent({ type: 'cancel' }),
-    close,
+    close: closeIndexer,
   };
 }

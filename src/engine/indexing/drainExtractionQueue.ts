@@ -23,7 +23,7 @@ import type { IndexingContext } from './IndexingContext';
 import type { JobProgress } from './JobProgress';
 import { runConcurrently, type AbortableTask } from './runConcurrently';
 
-/** One attempt in a group and two alone, so that one unrelated kill blames no file. */
+/** One attempt in a group and two alone, so that one unrelated kill gets no file skipped. */
 const MAX_ATTEMPT_COUNT = 3;
 
 interface PoolOptions {

@@ -10,7 +10,7 @@ const EXPONENT = new RegExp(`(?<=[a-z])[\\d${SUPERSCRIPT_DIGITS}]$`, 'i');
  * searchable text.
  *
  * Folding keeps a superscript out of its word, so that `liability` finds `liability²`. For `m2` and
- * `m²` to find each other all the same, such a word stands for both spellings.
+ * `m²` to match each other regardless, such a word expands to both spellings.
  */
 export function parseLexeme({ kind, text }: Lexeme, caseSensitive: boolean): QueryNode | null {
   const spellings = new Set([text, text.replace(EXPONENT, toggleSuperscript)]);

@@ -1,6 +1,6 @@
 /**
  * Most hits and snippets lie inside one chunk, and a few need its neighbors. So work starts on the
- * chunks at hand and is repeated on a larger window only where it asks for more text.
+ * loaded chunks and is repeated on a larger window only where it needs more text.
  */
 
 import type { Database } from '../../ports/Database';

@@ -70,7 +70,7 @@ export const ExplorerFileRow = memo(function ExplorerFileRow({
 function useFileDescription({ path, sizeBytes, modifiedAtMs }: FileMetadata): string {
   const { engine, services } = useRuntime();
   const directoryPath = getParentPath(path);
-  // The rows share one query. Nobody expects text in a photo or a song, so those keep their dates.
+  // The rows share one query. It omits unsupported types, so a photo keeps its date.
   const { data: isNameOnly } = useQuery({
     queryKey: [INDEX_QUERY_SCOPE, 'nameOnlyPaths', directoryPath],
     queryFn: () => engine.indexReader.listNameOnlyPaths(directoryPath),

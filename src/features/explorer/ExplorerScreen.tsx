@@ -8,7 +8,7 @@ import type { TabScreenProps } from '../../state/routes';
 import {
   useFileSelection,
   useSelectionActionBarProps,
-  useSelectionAppBarProps,
+  useSelectionTopBarProps,
 } from '../../state/useFileSelection';
 import {
   IconButton,
@@ -83,7 +83,7 @@ interface SelectionBarProps {
 }
 
 function ExplorerSelectionTopBar({ selection, files }: SelectionBarProps) {
-  const barProps = useSelectionAppBarProps(selection, files.length, () => Promise.resolve(files));
+  const barProps = useSelectionTopBarProps(selection, files.length, () => Promise.resolve(files));
   return (
     <View style={styles.selectionTopBar}>
       <SelectionTopBar {...barProps} />

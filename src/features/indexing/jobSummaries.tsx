@@ -13,12 +13,11 @@ interface CompletionSummaryProps {
   readonly statistics: IndexStatistics;
 }
 
-/** The state of the whole index after a completed job. */
+/** The totals of the whole index. The counters of `job` cover only the files that changed. */
 export function CompletionSummary({ job, statistics }: CompletionSummaryProps) {
   const navigation = useRootNavigation();
   const { indexedCount, skippedCount, sizeOnDiskBytes } = statistics;
 
-  // An update's counters cover only the files that changed.
   const skippedFiles = `${formatCount(skippedCount, 'file')} skipped`;
   return (
     <ListGroup>

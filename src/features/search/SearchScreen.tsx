@@ -7,7 +7,7 @@ import { useBackHandler } from '../../state/useBackHandler';
 import {
   useFileSelection,
   useSelectionActionBarProps,
-  useSelectionAppBarProps,
+  useSelectionTopBarProps,
 } from '../../state/useFileSelection';
 import { Screen, SelectionActionBar, SelectionTopBar } from '../../ui';
 import { QueryOptionsBar } from './query/QueryOptionsBar';
@@ -74,7 +74,7 @@ interface SelectionBarProps {
 }
 
 function ResultSelectionTopBar({ selection, results }: SelectionBarProps) {
-  const barProps = useSelectionAppBarProps(selection, results.counts.totalCount, () =>
+  const barProps = useSelectionTopBarProps(selection, results.counts.totalCount, () =>
     results.resultSet.listFiles(results.view.filter),
   );
   return <SelectionTopBar {...barProps} />;

@@ -62,7 +62,7 @@ function IndexSettingsGroup() {
       <ListItem
         icon={FolderX}
         title="Excluded folders"
-        value={formatRowCount(settings.excludedPaths.length)}
+        value={formatCountOrNone(settings.excludedPaths.length)}
         hasChevron
         onPress={() => navigation.navigate('ExcludedDirectories')}
       />
@@ -83,7 +83,7 @@ function IndexSettingsGroup() {
       <ListItem
         icon={FileX}
         title="Skipped files"
-        value={statistics && formatRowCount(statistics.skippedCount)}
+        value={statistics && formatCountOrNone(statistics.skippedCount)}
         hasChevron
         onPress={() => navigation.navigate('SkippedFiles')}
       />
@@ -114,7 +114,7 @@ function PlanAndPrivacyGroup() {
   );
 }
 
-function formatRowCount(count: number): string {
+function formatCountOrNone(count: number): string {
   return count === 0 ? 'None' : formatNumber(count);
 }
 

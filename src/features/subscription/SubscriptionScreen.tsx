@@ -20,7 +20,7 @@ export function SubscriptionScreen({ navigation, route }: RootScreenProps<'Subsc
   const selectedLevel = route.params?.selectedLevel ?? getDefaultSelection(subscriptionState);
   const action = choosePlanAction({ selectedLevel, subscriptionState, products, isUnreachable });
 
-  function runAction(): void {
+  function runPlanAction(): void {
     switch (action.kind) {
       case 'buy':
         requests.purchaseLevel(action.level);
@@ -54,7 +54,7 @@ export function SubscriptionScreen({ navigation, route }: RootScreenProps<'Subsc
       action={action}
       isBusy={requests.isBusy}
       onSelectLevel={(level) => navigation.setParams({ selectedLevel: level })}
-      onRunAction={runAction}
+      onRunAction={runPlanAction}
       onRestore={requests.restorePurchases}
       onBack={() => navigation.goBack()}
     />

@@ -53,7 +53,7 @@ const FEATURE_PROMPTS: Record<PaidFeature, FeaturePrompt> = {
 
 export function UpgradeSheet({ navigation, route }: RootScreenProps<'UpgradeSheet'>) {
   const { feature, resultCount = 0 } = route.params;
-  const sheetLifecycle = useSheetRoute();
+  const sheetProps = useSheetRoute();
   const { products, isUnreachable } = useStoreProducts();
 
   const { icon, name, formatBenefit, levelDescriptions } = FEATURE_PROMPTS[feature];
@@ -68,7 +68,7 @@ export function UpgradeSheet({ navigation, route }: RootScreenProps<'UpgradeShee
 
   return (
     <BottomSheet
-      {...sheetLifecycle}
+      {...sheetProps}
       icon={icon}
       title={`${name} with\u00a0${LEVEL_LABELS[lowestLevel]}`}
       description={formatBenefit(resultsPhrase)}
@@ -78,7 +78,7 @@ export function UpgradeSheet({ navigation, route }: RootScreenProps<'UpgradeShee
             size="footer"
             variant="outlined"
             label="Not now"
-            onPress={sheetLifecycle.onRequestClose}
+            onPress={sheetProps.onRequestClose}
           />
           <Button
             size="footer"

@@ -5,7 +5,7 @@ import type { ProductsByLevel } from '../../domain/subscription/Subscription';
 import { useRuntime } from '../../state/RuntimeContext';
 
 interface StoreProducts {
-  /** `undefined` until the store has answered. A later failure keeps the last answer. */
+  /** `undefined` until the store has responded. A later failure keeps the last response. */
   readonly products: ProductsByLevel | undefined;
   /** The last completed request failed. Stays `true` during a retry. */
   readonly isUnreachable: boolean;

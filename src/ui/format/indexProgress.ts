@@ -2,10 +2,10 @@ import type { IndexJob } from '../../engine/indexing/IndexJob';
 import { joinDetails } from './labels';
 import { formatCount } from './numbers';
 
-type JobProgress = Pick<IndexJob, 'state' | 'queuedCount' | 'indexedCount' | 'skippedCount'>;
+type ProgressCounts = Pick<IndexJob, 'state' | 'queuedCount' | 'indexedCount' | 'skippedCount'>;
 
 /** A whole number from 0 to 100. It rounds down, so 100 means that no file is left. */
-export function getProgressPercent(job: JobProgress): number {
+export function getProgressPercent(job: ProgressCounts): number {
   if (job.state === 'done') {
     return 100;
   }
@@ -17,7 +17,9 @@ export function getProgressPercent(job: JobProgress): number {
 }
 
 /** "Scanning · 1,207 files", "Indexing · 62%", "Paused · 62%", or `null` once the job has ended. */
-export function formatJobStatus(job: JobProgress & Pick<IndexJob, 'scannedCount'>): string | null {
+export function formatJobStatus(
+  job: ProgressCounts & Pick<IndexJob, 'scannedCount'>,
+): string | null {
   const percentLabel = job.queuedCount !== null && `${getProgressPercent(job)}%`;
   switch (job.state) {
     case 'scanning':

@@ -25,6 +25,7 @@ export async function isEncryptedOfficeFile(
     return false;
   }
   const headerView = new DataView(header.buffer, header.byteOffset, header.length);
+  // Version 4 has larger sectors than version 3, the only other one.
   const sectorLength = headerView.getUint16(MAJOR_VERSION_OFFSET, true) === 4 ? 4096 : 512;
   const directoryOffset = (headerView.getUint32(DIRECTORY_SECTOR_OFFSET, true) + 1) * sectorLength;
   const directory = await fileSystem.readBytes(path, directoryOffset, DIRECTORY_READ_LENGTH);

@@ -54,7 +54,7 @@ interface RequiredElement {
   readonly throwIfMissing: () => void;
 }
 
-/** Tells a document of another format, which would otherwise be indexed as empty. */
+/** Detects a document of another format, which would otherwise be indexed as empty. */
 export function requireElement(elementName: string): RequiredElement {
   let isPresent = false;
   return {

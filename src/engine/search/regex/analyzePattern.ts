@@ -31,7 +31,7 @@ export interface PatternAnalysis {
   readonly alphabet: CharacterSet;
 }
 
-/** Stands for any text in an expansion. */
+/** Represents any text in an expansion. */
 const GAP = 'gap';
 
 /** One alternative form of a match, from its first character to its last. */

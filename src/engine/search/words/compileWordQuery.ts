@@ -1,4 +1,4 @@
-/** The Simple, Logical, Phrase and Proximity syntaxes, which the postings answer. */
+/** The Simple, Logical, Phrase and Proximity syntaxes, which are evaluated on the postings. */
 
 import type { Database } from '../../../ports/Database';
 import { parseQuery, type WordQuery } from '../../query/parseQuery';

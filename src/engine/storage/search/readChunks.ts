@@ -5,7 +5,8 @@ import { bindOpaquely, embedSql, matchAnyGlob, selectRows, sql } from './sql';
 
 /** The most code points between a glob's leading and trailing `*`. */
 export const MAX_GLOB_MATCH_LENGTH = 24;
-const MAX_GLOB_MATCH_BYTES = embedSql(MAX_GLOB_MATCH_LENGTH * 4);
+const MAX_CODE_POINT_BYTES = 4;
+const MAX_GLOB_MATCH_BYTES = embedSql(MAX_GLOB_MATCH_LENGTH * MAX_CODE_POINT_BYTES);
 
 const CHUNK_COLUMNS = embedSql(`id, id >> ${CHUNK_SEQUENCE_BITS} AS contentId,
   id % ${2 ** CHUNK_SEQUENCE_BITS} AS sequence, start_offset AS startOffset,

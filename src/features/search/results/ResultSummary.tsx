@@ -34,7 +34,7 @@ interface ResultSummaryProps {
   readonly onLongPress: () => void;
 }
 
-/** The part of a result row that stands for the whole file. */
+/** The part of a result row that represents the whole file. */
 export function ResultSummary({
   item,
   hitCount,

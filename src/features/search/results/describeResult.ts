@@ -39,7 +39,7 @@ function formatHitLabel(item: ResultItem, hitCount: number | null): string | nul
 }
 
 function formatNameOnlyNote({ contentId, skipReason }: ResultItem): string | null {
-  // Nobody expects text in a photo or a song.
+  // An unsupported type, such as a photo, has no text whose absence needs a note.
   if (contentId !== null || skipReason === 'unsupported type') {
     return null;
   }

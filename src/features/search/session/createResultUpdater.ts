@@ -20,7 +20,7 @@ export function createResultUpdater(
   store: StoreApi<SearchState>,
   recordError: (error: unknown) => void,
 ) {
-  const enqueueTask = createTaskQueue();
+  const runTask = createTaskQueue();
 
   function findEntry(resultSet: ResultSet): LoadedResults | undefined {
     return store.getState().resultStack.find((entry) => entry.resultSet === resultSet);
@@ -35,7 +35,7 @@ export function createResultUpdater(
   }
 
   function updateEntry({ resultSet }: LoadedResults, update: Update): Promise<void> {
-    return enqueueTask(async () => {
+    return runTask(async () => {
       const results = findEntry(resultSet);
       if (results) {
         replaceEntry(await update(results));

@@ -58,7 +58,7 @@ export type DocumentBlock = BlockContent &
   TextRange & {
     readonly pageNumber: number | null;
     readonly isPageStart: boolean;
-    /** In dp. It errs on the low side, so that blocks that fill a screen in theory do in practice. */
+    /** In dp. An underestimate, so blocks whose estimates fill the viewport always fill it. */
     readonly estimatedHeight: number;
   };
 

@@ -2,8 +2,8 @@
  * Holds the consecutive blocks around the viewport, and nothing else of the document.
  *
  * The window slides as the viewport nears one of its ends. The scroll view keeps the visible text in
- * place while that happens, but doing so would cancel a scroll to a target, so the window stands
- * still from `moveTo` until `finishMove`.
+ * place while that happens, but doing so would cancel a scroll to a target, so the window is
+ * fixed from `moveTo` until `finishMove`.
  */
 
 import { sortBy, uniqBy } from 'es-toolkit/array';

@@ -25,7 +25,7 @@ export function SnippetPane({ query, documentHits, onRetry, ...rowProps }: Snipp
   const { searchEngine } = useRuntime().engine;
   const { data: snippets, isError } = useQuery({
     // An open document's content never changes, so the key needs no invalidation scope.
-    queryKey: ['viewer-snippets', outline.contentId, query],
+    queryKey: ['viewerSnippets', outline.contentId, query],
     queryFn: query
       ? ({ signal }) => searchEngine.listSnippets(outline.contentId, query, signal)
       : skipToken,
