@@ -1,5 +1,6 @@
 /** Replaces the native halves of third-party UI libraries with the mocks that they ship. */
 
+import { setTimeout } from 'node:timers/promises';
 import { configure } from '@testing-library/react-native';
 
 jest.mock('react-native-worklets', () =>
@@ -20,3 +21,6 @@ Object.assign(
 
 // The app does real file and database work, which can be slow on a busy machine.
 configure({ asyncUtilTimeout: 20_000 });
+
+// Unmounting an animated view schedules a timer, which must fire before Jest deletes the globals.
+afterAll(() => setTimeout(0));
