@@ -11,10 +11,16 @@ import { checkCharacterCount } from './limits';
 /** Longer collapsible text is written out without waiting for the end of its paragraph. */
 const MAX_COLLAPSIBLE_LENGTH = 16_384;
 
+/** A superscript after three letters is a footnote marker. After fewer, as in `km2`, it is not. */
+const WORD_ENDING_LENGTH = 3;
+const WORD_ENDING = new RegExp(`\\p{L}{${WORD_ENDING_LENGTH}}`, 'u');
+
 export interface TextBuffer {
   readonly appendText: (text: string) => void;
   /** Appends text in which a run of whitespace is displayed as one space, as in HTML. */
   readonly appendCollapsibleText: (text: string) => void;
+  /** Applies to the text that is appended next. A footnote marker is separated from its word. */
+  readonly setSuperscript: (isSuperscript: boolean) => void;
   readonly endWord: () => void;
   readonly endParagraph: () => void;
   readonly endCell: () => void;
@@ -36,10 +42,12 @@ interface TextFlow {
   pendingSeparator: '' | ' ' | '\t' | '\n';
   pendingAsides: string;
   isLineEmpty: boolean;
+  /** The end of the current line. Empty after a superscript. */
+  baselineText: string;
 }
 
 function createFlow(): TextFlow {
-  return { text: '', pendingSeparator: '', pendingAsides: '', isLineEmpty: true };
+  return { text: '', pendingSeparator: '', pendingAsides: '', isLineEmpty: true, baselineText: '' };
 }
 
 export function createTextBuffer(): TextBuffer {
@@ -47,13 +55,21 @@ export function createTextBuffer(): TextBuffer {
   const outerFlows: TextFlow[] = [];
   let flow = mainFlow;
   let collapsibleText = '';
+  let isSuperscript = false;
 
   function writeText(text: string): void {
-    if (text !== '') {
-      flow.text += flow.pendingSeparator + text;
-      flow.pendingSeparator = '';
-      flow.isLineEmpty = false;
+    if (text === '') {
+      return;
     }
+    const lineEnding = flow.baselineText.slice(-WORD_ENDING_LENGTH);
+    if (isSuperscript && WORD_ENDING.test(lineEnding)) {
+      requestSpace();
+    }
+    const separatedText = flow.pendingSeparator + text;
+    flow.text += separatedText;
+    flow.baselineText = isSuperscript ? '' : lineEnding + separatedText.slice(-WORD_ENDING_LENGTH);
+    flow.pendingSeparator = '';
+    flow.isLineEmpty = false;
   }
 
   function requestSpace(): void {
@@ -86,6 +102,7 @@ export function createTextBuffer(): TextBuffer {
     flow.pendingSeparator = '';
     flow.pendingAsides = '';
     flow.isLineEmpty = true;
+    flow.baselineText = '';
   }
 
   function endBlock(separator: '\t' | '\n'): void {
@@ -106,6 +123,12 @@ export function createTextBuffer(): TextBuffer {
     appendCollapsibleText(text) {
       collapsibleText += text;
       checkCharacterCount(flow.text.length + collapsibleText.length);
+    },
+    setSuperscript(isNextSuperscript) {
+      if (isNextSuperscript !== isSuperscript) {
+        flushCollapsibleText();
+        isSuperscript = isNextSuperscript;
+      }
     },
     endWord() {
       flushCollapsibleText();

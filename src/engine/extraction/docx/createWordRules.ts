@@ -14,16 +14,19 @@ const SKIPPED_ELEMENTS = [
   'w:moveFrom',
   // Ruby readings.
   'w:rt',
+  // The formatting before a tracked change.
+  'w:rPrChange',
 ];
 
 /** A `w:tab` in here is a tab stop, not a character. */
-const FORMATTING_ELEMENTS = ['w:pPr', 'w:rPr', 'w:tblPr', 'w:tcPr'];
+const FORMATTING_ELEMENTS = ['w:pPr', 'w:tblPr', 'w:tcPr'];
 
 /** Reads WordprocessingML: the body, a header, a footer, notes or comments. */
 export function createWordRules(buffer: TextBuffer): ElementRules {
   return {
     ...createDrawingRules(buffer),
     ...createRunTextRules(buffer),
+    ...createSuperscriptRules(buffer),
     ...createDropDownRules(buffer),
     ...shareRule(SKIPPED_ELEMENTS, SKIPPED_ELEMENT),
     ...shareRule(FORMATTING_ELEMENTS, FORMATTING_ELEMENT),
@@ -89,6 +92,16 @@ function createRunTextRules(buffer: TextBuffer): ElementRules {
         buffer.endParagraph();
       },
     },
+  };
+}
+
+function createSuperscriptRules(buffer: TextBuffer): ElementRules {
+  return {
+    'w:rPr': { isRemovable: (contentXml) => !contentXml.includes('superscript') },
+    'w:vertAlign': {
+      onOpen: (getAttribute) => buffer.setSuperscript(getAttribute('w:val') === 'superscript'),
+    },
+    ...shareRule(['w:r', 'm:r'], { onOpen: () => buffer.setSuperscript(false) }),
   };
 }
 

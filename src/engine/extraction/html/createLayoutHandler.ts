@@ -27,7 +27,6 @@ export function createLayoutHandler(
 ): LayoutHandler {
   let hiddenDepth = 0;
   let preformattedDepth = 0;
-  let previousText = '';
 
   function handleTag(name: string, depthChange: 1 | -1): void {
     const layout = name === 'title' && !includesTitle ? 'hidden' : ELEMENT_LAYOUTS.get(name);
@@ -36,6 +35,8 @@ export function createLayoutHandler(
     } else if (layout && hiddenDepth === 0) {
       preformattedDepth += layout === 'preformatted' ? depthChange : 0;
       separateText(buffer, layout);
+    } else if (name === 'sup') {
+      buffer.setSuperscript(depthChange === 1);
     }
   }
 
@@ -44,8 +45,6 @@ export function createLayoutHandler(
       handleTag(name, 1);
       if (name === 'input' && hiddenDepth === 0) {
         buffer.appendCollapsibleText(decodeHTMLAttribute(getInputText(attributes)));
-      } else if (name === 'sup' && endsWithWord(previousText)) {
-        buffer.endWord();
       }
     },
     onclosetag: (name) => handleTag(name, -1),
@@ -53,7 +52,6 @@ export function createLayoutHandler(
       if (hiddenDepth === 0) {
         const appendText = preformattedDepth > 0 ? buffer.appendText : buffer.appendCollapsibleText;
         appendText(text.includes('&') ? decodeHTML(text) : text);
-        previousText = text;
       }
     },
   };
@@ -75,11 +73,6 @@ function separateText(buffer: TextBuffer, layout: Exclude<ElementLayout, 'hidden
       buffer.endWord();
       break;
   }
-}
-
-/** A superscript after three letters is a footnote marker. After fewer, as in `km2`, it is not. */
-function endsWithWord(html: string): boolean {
-  return /\p{L}{3}/u.test(decodeHTML(html).slice(-3));
 }
 
 function getInputText(attributes: Attributes): string {

@@ -15,6 +15,22 @@ test('headings, paragraphs and list items are lines', async () => {
 });
 
 test.each([
+  { position: 'super 58%', expectedText: 'liability 2\n' },
+  { position: '33% 58%', expectedText: 'liability 2\n' },
+  { position: 'sub 58%', expectedText: 'liability2\n' },
+  { position: '0% 100%', expectedText: 'liability2\n' },
+])(
+  'a digit at the text position $position gives $expectedText',
+  async ({ position, expectedText }) => {
+    const style = `<style:style style:name="T1">
+    <style:text-properties style:text-position="${position}"/></style:style>`;
+    const paragraph = '<text:p>liability<text:span text:style-name="T1">2</text:span></text:p>';
+
+    expect(await extractBody(style + paragraph)).toBe(expectedText);
+  },
+);
+
+test.each([
   { element: '<text:span>-</text:span>', expectedText: 'a-b\n' },
   { element: '<text:s/>', expectedText: 'a b\n' },
   { element: '<text:s text:c="3"/>', expectedText: 'a   b\n' },

@@ -2,6 +2,7 @@ import type { Archive } from '../archive/Archive';
 import { createTextBuffer, takeLines } from '../createTextBuffer';
 import { toSections } from '../toSections';
 import { createOdfTextRules } from './createOdfTextRules';
+import { createSuperscriptRules } from './createSuperscriptRules';
 import { createObjectRules, createOdfExtractor, readObjects, streamContent } from './odfPackage';
 import { readMasterPages } from './readMasterPages';
 
@@ -10,7 +11,11 @@ export const extractOdt = createOdfExtractor((archive) => toSections(readDocumen
 async function* readDocument(archive: Archive): AsyncIterable<string> {
   const buffer = createTextBuffer();
   const objectPartNames: string[] = [];
-  const rules = { ...createOdfTextRules(buffer), ...createObjectRules(objectPartNames) };
+  const rules = {
+    ...createOdfTextRules(buffer),
+    ...createSuperscriptRules(buffer),
+    ...createObjectRules(objectPartNames),
+  };
   yield* streamContent(archive, 'office:text', rules, buffer.takeText);
   yield takeLines(buffer);
   yield* readObjects(archive, objectPartNames);

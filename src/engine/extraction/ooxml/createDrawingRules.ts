@@ -10,6 +10,11 @@ export function createDrawingRules(buffer: TextBuffer): ElementRules {
   return {
     ...createAlternateContentRules(),
     'a:t': { onText: (text) => buffer.appendText(decodeEscapes(text)) },
+    'a:r': { onOpen: () => buffer.setSuperscript(false) },
+    'a:rPr': {
+      onOpen: (getAttribute) =>
+        buffer.setSuperscript(parseFloat(getAttribute('baseline') ?? '0') > 0),
+    },
     'a:br': { onOpen: buffer.endParagraph },
     'a:p': { onClose: buffer.endParagraph },
     'a:tc': { onClose: buffer.endCell },

@@ -31,6 +31,14 @@ function buildLayoutPart(layoutShapesXml: string, masterShapesXml: string): Ooxm
   };
 }
 
+test('a typed footnote marker is not part of its word', async () => {
+  const runs = '<a:r><a:t>Revenue</a:t></a:r><a:r><a:rPr baseline="30000"/><a:t>1</a:t></a:r>';
+
+  expect(await extractSlide(`<p:sp><p:txBody><a:p>${runs}</a:p></p:txBody></p:sp>`)).toBe(
+    'Revenue 1\n',
+  );
+});
+
 test('each slide is a page with its title and its own notes', async () => {
   const pptx = buildPptx([
     { title: 'Plan', paragraphs: ['Hire'], notes: 'Smile' },

@@ -5,6 +5,8 @@ export type GetAttribute = (name: string) => string | undefined;
 export interface ElementRule {
   /** If it returns true, the element and its descendants are ignored. */
   readonly isSkipped?: (getAttribute: GetAttribute) => boolean;
+  /** If it returns true, the element may be removed before parsing. It pays for frequent ones. */
+  readonly isRemovable?: (contentXml: string) => boolean;
   readonly onOpen?: (getAttribute: GetAttribute) => void;
   /** Receives the element's text, and that of descendants that have no `onText` of their own. */
   readonly onText?: (text: string) => void;
@@ -16,8 +18,7 @@ export type ElementRules = Readonly<Record<string, ElementRule>>;
 
 export const SKIPPED_ELEMENT: ElementRule = { isSkipped: () => true };
 
-/** A skipped element that is frequent enough to be worth removing before the XML is parsed. */
-export const FORMATTING_ELEMENT: ElementRule = { ...SKIPPED_ELEMENT };
+export const FORMATTING_ELEMENT: ElementRule = { ...SKIPPED_ELEMENT, isRemovable: () => true };
 
 /** Returns rules that apply `rule` to each of `elementNames`. */
 export function shareRule(elementNames: readonly string[], rule: ElementRule): ElementRules {

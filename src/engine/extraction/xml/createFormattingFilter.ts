@@ -1,15 +1,15 @@
 import type { XmlFilter } from './createXmlWriter';
-import { FORMATTING_ELEMENT, type ElementRules } from './ElementRule';
+import type { ElementRules } from './ElementRule';
 
 /**
- * Returns a filter that removes the formatting elements of `rules`, if there are any. Most of a
+ * Returns a filter that removes the removable elements of `rules`, if there are any. Most of a
  * docx is formatting, so this more than doubles its speed.
  *
  * It leaves every doubtful case to the rules: an element with attributes or another prefix, one
  * that contains its own kind, or one that the slice cuts short.
  */
 export function createFormattingFilter(rules: ElementRules): XmlFilter | undefined {
-  const elementNames = Object.keys(rules).filter((name) => rules[name] === FORMATTING_ELEMENT);
+  const elementNames = Object.keys(rules).filter((name) => rules[name]?.isRemovable);
   if (elementNames.length === 0) {
     return undefined;
   }
@@ -22,7 +22,11 @@ export function createFormattingFilter(rules: ElementRules): XmlFilter | undefin
       const name = match[0].slice(1, -1);
       const endTag = `</${name}>`;
       const endTagIndex = xml.indexOf(name, startTagPattern.lastIndex) - '</'.length;
-      if (endTagIndex > 0 && xml.startsWith(endTag, endTagIndex)) {
+      const isWhole = endTagIndex > 0 && xml.startsWith(endTag, endTagIndex);
+      if (
+        isWhole &&
+        rules[name]?.isRemovable?.(xml.slice(startTagPattern.lastIndex, endTagIndex))
+      ) {
         keptXml += xml.slice(position, match.index);
         position = endTagIndex + endTag.length;
         startTagPattern.lastIndex = position;
