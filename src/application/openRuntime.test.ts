@@ -5,9 +5,8 @@ import { createFakeCrashReporter } from '../../test/fakes/createFakeCrashReporte
 import { createFakePhone, type FakePhoneOptions } from '../../test/fakes/createFakePhone';
 import { searchNames } from '../../test/indexing/inspectIndex';
 import { addCleanup } from '../../test/support/cleanup';
-import { createTestStorage, type TestStorage } from '../../test/support/createTestStorage';
+import { createTestStorage, SD_CARD, type TestStorage } from '../../test/support/createTestStorage';
 import { prepareAppData } from '../../test/support/prepareAppData';
-import { SD_CARD } from '../../test/support/readFileTree';
 import { waitUntil } from '../../test/support/waitUntil';
 import { wrapConnections } from '../../test/support/wrapConnections';
 import { UnsupportedSchemaError } from '../database/runMigrations';

@@ -3,9 +3,9 @@ import { existsSync, rmSync } from 'node:fs';
 
 import type { DirectoryListing } from '../../src/ports/FileSystem';
 import { openTab, pressButton } from '../support/appSteps';
+import { SD_CARD } from '../support/createTestStorage';
 import { openExplorer } from '../support/explorerSteps';
 import { launchApp, pressSystemBack, type TestApp } from '../support/launchApp';
-import { SD_CARD } from '../support/readFileTree';
 
 /** The app sees `listing` as the content of the directory `Special`. */
 function launchWithListing(listing: DirectoryListing): Promise<TestApp> {

@@ -2,6 +2,7 @@ import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { rmSync } from 'node:fs';
 
 import { findResult, pressButton, searchFor } from '../support/appSteps';
+import { SD_CARD } from '../support/createTestStorage';
 import {
   chooseFileAction,
   openDirectories,
@@ -9,7 +10,7 @@ import {
   selectAllFiles,
 } from '../support/explorerSteps';
 import { launchApp, pressSystemBack } from '../support/launchApp';
-import { readFileTree, SD_CARD } from '../support/readFileTree';
+import { readFileTree } from '../support/readFileTree';
 import { chooseViewerAction, openResult } from '../support/viewerSteps';
 import { waitUntil } from '../support/waitUntil';
 

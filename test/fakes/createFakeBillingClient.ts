@@ -2,6 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { SubscriptionLevel } from '../../src/domain/subscription/levelCapabilities';
 import { PRODUCT_IDS } from '../../src/domain/subscription/products';
+import { waitForState } from '../../src/engine/waitForState';
 import {
   BillingError,
   type BillingClient,
@@ -60,18 +61,9 @@ export function createFakeBillingClient(
   const store = createStore<FakeBillingState>(() => ({ ...DEFAULT_STATE, ...initialState }));
   const purchaseListeners = new Set<() => void>();
 
-  function waitForStateChange(): Promise<void> {
-    return new Promise((resolve) => {
-      const unsubscribe = store.subscribe(() => {
-        unsubscribe();
-        resolve();
-      });
-    });
-  }
-
   async function connectToStore(): Promise<FakeBillingState> {
-    while (!store.getState().isResponding) {
-      await waitForStateChange();
+    if (!store.getState().isResponding) {
+      await waitForState(store, (state) => state.isResponding);
     }
     if (!store.getState().isReachable) {
       throw new BillingError('unreachable');

@@ -7,13 +7,14 @@ import {
   type IndexSettings,
 } from '../../src/engine/indexing/IndexSettings';
 import { runJobToCompletion } from '../../src/engine/indexing/runJobToCompletion';
+import { waitForState } from '../../src/engine/waitForState';
 import type { Database } from '../../src/ports/Database';
 import type { DirectoryListing, FileSystem } from '../../src/ports/FileSystem';
 import { createFakeDevice } from '../fakes/createFakeDevice';
 import { openTestEngine } from '../support/createIndexedEngine';
 import { createTestStorage, type FileTree } from '../support/createTestStorage';
 import { wrapConnections } from '../support/wrapConnections';
-import { readEntries, searchNames, waitForState } from './inspectIndex';
+import { readEntries, searchNames } from './inspectIndex';
 
 /** Lets a test act at an exact moment of a job. */
 interface FileSystemHooks {

@@ -2,6 +2,7 @@ import { mkdirSync, renameSync, rmSync } from 'node:fs';
 import { dirname } from 'node:path';
 
 import { FileOperationError } from '../../src/ports/FileSystem';
+import { SD_CARD } from '../support/createTestStorage';
 import { createIndexedFixture, createIndexingFixture } from './createIndexingFixture';
 import { readIndexBytes } from './inspectIndex';
 
@@ -131,8 +132,8 @@ describe('checkFile', () => {
       },
     },
   ])('keeps the entry of a file that $cause hides', async ({ arrange }) => {
-    const fixture = await createIndexedFixture({ '../sd-card/a.txt': 'apple' });
-    const path = fixture.storage.resolvePath('../sd-card/a.txt');
+    const fixture = await createIndexedFixture({ [`${SD_CARD}/a.txt`]: 'apple' });
+    const path = fixture.storage.resolvePath(`${SD_CARD}/a.txt`);
     rmSync(path);
     arrange(fixture);
 

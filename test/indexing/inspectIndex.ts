@@ -3,7 +3,6 @@ import { relative } from 'node:path';
 
 import type { Engine } from '../../src/engine/Engine';
 import { buildQuery } from '../../src/engine/query/SearchQuery';
-import type { ReadonlyStore } from '../../src/engine/ReadonlyStore';
 import type { ResultItem } from '../../src/engine/search/SearchEngine';
 import { readFirstPage } from '../search/searchFiles';
 import type { TestStorage } from '../support/createTestStorage';
@@ -35,21 +34,4 @@ export async function readEntries(
 export function readIndexBytes({ indexPath }: TestStorage): Buffer {
   const paths = [indexPath, `${indexPath}-wal`].filter((path) => existsSync(path));
   return Buffer.concat(paths.map((path) => readFileSync(path)));
-}
-
-export function waitForState<State>(
-  store: ReadonlyStore<State>,
-  isExpected: (state: State) => boolean,
-): Promise<State> {
-  return new Promise((resolve) => {
-    const unsubscribe = store.subscribe(resolveIfExpected);
-    resolveIfExpected(store.getState());
-
-    function resolveIfExpected(state: State): void {
-      if (isExpected(state)) {
-        unsubscribe();
-        resolve(state);
-      }
-    }
-  });
 }

@@ -1,6 +1,7 @@
 import { renameSync, rmSync } from 'node:fs';
 
 import type { IndexJobState } from '../../src/engine/indexing/IndexJob';
+import { SD_CARD } from '../support/createTestStorage';
 import {
   buildTextFiles,
   createIndexedFixture,
@@ -105,7 +106,7 @@ test('repeated pauses during one file do not get it skipped', async () => {
 });
 
 test('a root added during a pause is scanned on resuming', async () => {
-  const fixture = await createIndexingFixture({ 'a.txt': 'apple', '../sd-card/b.txt': 'apple' });
+  const fixture = await createIndexingFixture({ 'a.txt': 'apple', [`${SD_CARD}/b.txt`]: 'apple' });
   const { internalPath, sdCardPath } = fixture.storage;
   await fixture.applySettings({ rootPaths: [internalPath] });
   fixture.indexer.startJob('update');

@@ -3,6 +3,7 @@ import { symlinkSync } from 'node:fs';
 import { BYTES_PER_MB } from '../../src/engine/indexing/IndexSettings';
 import { buildDocx } from '../documents/buildDocx';
 import { buildEncryptedPdf, buildPdf } from '../documents/buildPdf';
+import { SD_CARD } from '../support/createTestStorage';
 import {
   buildTextFiles,
   createIndexedFixture,
@@ -152,7 +153,7 @@ test('an exclusion added during an extraction leaves none of its text', async ()
 });
 
 test('removing a root removes its entries, even while it is unmounted', async () => {
-  const fixture = await createIndexedFixture({ 'a.txt': 'x', '../sd-card/b.txt': 'x' });
+  const fixture = await createIndexedFixture({ 'a.txt': 'x', [`${SD_CARD}/b.txt`]: 'x' });
   fixture.unmountSdCard();
 
   await fixture.applySettings({ rootPaths: [fixture.storage.internalPath] });

@@ -1,8 +1,9 @@
 /** SQLite has no checksums, so it reads a page with one zeroed block without reporting corruption. */
 
 import { runJobToCompletion } from '../../src/engine/indexing/runJobToCompletion';
+import { waitForState } from '../../src/engine/waitForState';
 import { createIndexedEngine, openTestEngine } from '../support/createIndexedEngine';
-import { searchNames, waitForState } from './inspectIndex';
+import { searchNames } from './inspectIndex';
 import { overwriteTable } from './overwriteTable';
 
 const BLOCK_BYTES = 4096;

@@ -1,6 +1,7 @@
 import { renameSync, rmSync } from 'node:fs';
 
 import { FileOperationError } from '../../src/ports/FileSystem';
+import { SD_CARD } from '../support/createTestStorage';
 import { createIndexedFixture, createIndexingFixture } from './createIndexingFixture';
 import { readIndexBytes } from './inspectIndex';
 
@@ -151,7 +152,7 @@ describe('no entry is lost', () => {
   test.each(['update', 'rebuild'] as const)(
     'to an unmounted volume during a job of kind %s',
     async (kind) => {
-      const fixture = await createIndexedFixture({ '../sd-card/Docs/a.txt': 'apple' });
+      const fixture = await createIndexedFixture({ [`${SD_CARD}/Docs/a.txt`]: 'apple' });
       fixture.unmountSdCard();
 
       expect(await fixture.runJob(kind)).toMatchObject({ state: 'done', queuedCount: 0 });
@@ -160,7 +161,7 @@ describe('no entry is lost', () => {
   );
 
   test('to a volume that is unmounted between the scan and the extraction', async () => {
-    const fixture = await createIndexedFixture({ '../sd-card/a.txt': 'apple' });
+    const fixture = await createIndexedFixture({ [`${SD_CARD}/a.txt`]: 'apple' });
     fixture.hooks.beforeRead = fixture.unmountSdCard;
 
     await fixture.runJob('rebuild');
@@ -169,7 +170,7 @@ describe('no entry is lost', () => {
   });
 
   test('to a volume that is unmounted only while a rebuild reads its file', async () => {
-    const fixture = await createIndexedFixture({ '../sd-card/a.txt': 'apple' });
+    const fixture = await createIndexedFixture({ [`${SD_CARD}/a.txt`]: 'apple' });
     fixture.hooks.beforeRead = (name) =>
       Promise.reject(new FileOperationError('read', 'not-found', name));
 
@@ -252,8 +253,8 @@ describe('no entry is lost', () => {
 });
 
 test('a file that changed on a volume that was unmounted is read once it is mounted', async () => {
-  const fixture = await createIndexedFixture({ '../sd-card/a.txt': 'apple' });
-  fixture.storage.writeFile('../sd-card/a.txt', 'banana');
+  const fixture = await createIndexedFixture({ [`${SD_CARD}/a.txt`]: 'apple' });
+  fixture.storage.writeFile(`${SD_CARD}/a.txt`, 'banana');
   fixture.hooks.beforeRead = fixture.unmountSdCard;
   await fixture.runJob();
 

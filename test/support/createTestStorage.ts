@@ -11,6 +11,9 @@ export type FileContent = string | Uint8Array;
 /** File contents by their path relative to the internal volume. */
 export type FileTree = Readonly<Record<string, FileContent>>;
 
+/** The SD card's path relative to the internal volume, for keys of a file tree. */
+export const SD_CARD = '../sd-card';
+
 export interface TestStorage {
   readonly internalPath: string;
   /** The SD card is mounted while this directory exists. At first it does not. */
@@ -29,7 +32,7 @@ export function createTestStorage(files: FileTree = {}): TestStorage {
   addCleanup(() => rmSync(directoryPath, { recursive: true, force: true }));
 
   const internalPath = join(directoryPath, 'internal');
-  const sdCardPath = join(directoryPath, 'sd-card');
+  const sdCardPath = join(internalPath, SD_CARD);
   const indexPath = join(directoryPath, 'databases', 'index.db');
   mkdirSync(internalPath);
 

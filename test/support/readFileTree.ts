@@ -3,9 +3,6 @@ import { join, relative } from 'node:path';
 
 import type { TestStorage } from './createTestStorage';
 
-/** The SD card's path relative to the internal volume, for keys of a file tree. */
-export const SD_CARD = '../sd-card';
-
 /** Returns the text of every file on both volumes, by its path relative to the internal one. */
 export function readFileTree({ internalPath, sdCardPath }: TestStorage): Record<string, string> {
   const paths = [internalPath, sdCardPath]

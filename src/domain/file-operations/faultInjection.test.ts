@@ -5,7 +5,8 @@ import {
   createConflictResponder,
   createTestFileOperations,
 } from '../../../test/support/createTestFileOperations';
-import { readFileTree, SD_CARD } from '../../../test/support/readFileTree';
+import { SD_CARD } from '../../../test/support/createTestStorage';
+import { readFileTree } from '../../../test/support/readFileTree';
 import { openTestUserData } from '../../../test/support/openTestUserData';
 import { FileOperationError } from '../../ports/FileSystem';
 import { createFileOperations } from './createFileOperations';

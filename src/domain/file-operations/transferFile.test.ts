@@ -4,7 +4,8 @@ import {
   createConflictResponder,
   createTestFileOperations,
 } from '../../../test/support/createTestFileOperations';
-import { readFileTree, SD_CARD } from '../../../test/support/readFileTree';
+import { SD_CARD } from '../../../test/support/createTestStorage';
+import { readFileTree } from '../../../test/support/readFileTree';
 import { FileOperationError } from '../../ports/FileSystem';
 
 test('a source that changes during the copy is neither copied nor deleted', async () => {

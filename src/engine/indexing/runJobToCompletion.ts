@@ -1,3 +1,4 @@
+import { waitForState } from '../waitForState';
 import type { Indexer } from './Indexer';
 import { isJobFinished, type IndexJob, type IndexJobKind } from './IndexJob';
 
@@ -11,16 +12,6 @@ export async function runJobToCompletion(indexer: Indexer, kind: IndexJobKind): 
 }
 
 function runJob(indexer: Indexer, kind: IndexJobKind): Promise<IndexJob> {
-  return new Promise((resolve) => {
-    indexer.startJob(kind);
-    const unsubscribe = indexer.jobStore.subscribe(resolveIfFinished);
-    resolveIfFinished(indexer.jobStore.getState());
-
-    function resolveIfFinished(job: IndexJob): void {
-      if (isJobFinished(job)) {
-        unsubscribe();
-        resolve(job);
-      }
-    }
-  });
+  indexer.startJob(kind);
+  return waitForState(indexer.jobStore, isJobFinished);
 }

@@ -5,8 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useRuntime } from '../../../state/RuntimeContext';
-import { useShowSnackbar } from '../../../state/SnackbarContext';
-import { useRunAction } from '../../../state/useRunAction';
+import { useHistoryRemoval } from '../../../state/useHistoryRemoval';
 import { useStorageAccess } from '../../../state/useStorageAccess';
 import { AppText, Icon, iconSizes, ListGroup, ListItem, spacing } from '../../../ui';
 
@@ -39,26 +38,13 @@ function StorageAccessItem() {
 function ClearHistoryItem() {
   const { searchHistory } = useRuntime();
   const entries = useStore(searchHistory.store);
-  const runAction = useRunAction();
-  const showSnackbar = useShowSnackbar();
-
-  async function clearHistory(): Promise<void> {
-    await searchHistory.clearEntries();
-    showSnackbar({
-      message: 'Search history cleared',
-      action: {
-        label: 'Undo',
-        onPress: () => runAction(() => searchHistory.restoreEntries(entries)),
-      },
-    });
-  }
-
+  const { clearEntries } = useHistoryRemoval();
   return (
     <ListItem
       icon={Trash}
       title="Clear search history"
       isDisabled={entries.length === 0}
-      onPress={() => runAction(clearHistory)}
+      onPress={() => clearEntries('Search history cleared')}
     />
   );
 }
