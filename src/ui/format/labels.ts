@@ -2,7 +2,7 @@ import type { PageKind } from '../../engine/extraction/Format';
 import type { FileType } from '../../engine/fileTypes';
 import { getExtension } from '../../engine/paths';
 import type { QuerySyntax } from '../../engine/query/SearchQuery';
-import { RESULT_MODES, type ResultMode } from '../../engine/search/ResultView';
+import type { ResultMode } from '../../engine/search/ResultView';
 import { formatNumber } from './numbers';
 
 export const DETAIL_SEPARATOR = ' · ';
@@ -31,10 +31,10 @@ export const SYNTAX_LABELS: Record<QuerySyntax, string> = {
 
 export const RESULT_MODE_LABELS: Record<ResultMode, string> = { brief: 'Brief', full: 'Full' };
 
-export const RESULT_MODE_OPTIONS = RESULT_MODES.map((value) => ({
-  value,
-  label: RESULT_MODE_LABELS[value],
-}));
+export const RESULT_MODE_OPTIONS = [
+  { value: 'brief', label: RESULT_MODE_LABELS.brief },
+  { value: 'full', label: RESULT_MODE_LABELS.full },
+] as const;
 
 const PAGE_KIND_LABELS: Record<PageKind, string> = {
   page: 'Page',
