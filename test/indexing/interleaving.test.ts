@@ -5,6 +5,7 @@ import { setImmediate } from 'node:timers/promises';
 
 import fc from 'fast-check';
 
+import type { TransferKind } from '../../src/domain/file-operations/createFileTransferrer';
 import { createDefaultIndexSettings } from '../../src/engine/indexing/IndexSettings';
 import { runJobToCompletion } from '../../src/engine/indexing/runJobToCompletion';
 import type { FileSystem } from '../../src/ports/FileSystem';
@@ -12,7 +13,8 @@ import {
   createConflictResponder,
   createTestFileOperations,
 } from '../support/createTestFileOperations';
-import { readFileTree, SD_CARD } from '../support/readFileTree';
+import { SD_CARD } from '../support/createTestStorage';
+import { readFileTree } from '../support/readFileTree';
 
 const DIRECTORIES = ['Docs', 'Target', SD_CARD];
 const PATHS = DIRECTORIES.flatMap((directory) => [`${directory}/a.txt`, `${directory}/b.txt`]);
@@ -53,39 +55,34 @@ async function createSimulation() {
     }
   }
 
-  function runStep({ kind, path, directory }: Step): unknown {
-    switch (kind) {
-      case 'write':
-        mountSdCard();
-        writeCount += 1;
-        return storage.writeFile(path, `version ${writeCount}`, new Date(writeCount * 1000));
-      case 'remove':
-        return rmSync(storage.resolvePath(path), { force: true });
-      case 'toggleSdCard':
-        return existsSync(unmountedPath)
-          ? mountSdCard()
-          : renameSync(storage.sdCardPath, unmountedPath);
-      case 'copy':
-      case 'move':
-        // A transfer to the unmounted SD card rejects.
-        return Promise.allSettled([transferFiles(kind, [path], directory, { resolveConflict })]);
-      case 'delete':
-        return deleteFiles([path]);
-      case 'update':
-      case 'rebuild':
-        return indexer.startJob(kind);
-      case 'pause':
-        return indexer.pauseJob();
-      case 'resume':
-        return indexer.resumeJob();
-      case 'cancel':
-        return indexer.cancelJob();
-      case 'exclude':
-        return indexer.applySettings({
-          ...settings,
-          excludedPaths: [storage.resolvePath(directory)],
-        });
-    }
+  const stepHandlers: Record<Step['kind'], (step: Step) => unknown> = {
+    write({ path }) {
+      mountSdCard();
+      writeCount += 1;
+      storage.writeFile(path, `version ${writeCount}`, new Date(writeCount * 1000));
+    },
+    remove: ({ path }) => rmSync(storage.resolvePath(path), { force: true }),
+    toggleSdCard: () =>
+      existsSync(unmountedPath) ? mountSdCard() : renameSync(storage.sdCardPath, unmountedPath),
+    copy: (step) => attemptTransfer('copy', step),
+    move: (step) => attemptTransfer('move', step),
+    delete: ({ path }) => deleteFiles([path]),
+    update: () => indexer.startJob('update'),
+    rebuild: () => indexer.startJob('rebuild'),
+    pause: () => indexer.pauseJob(),
+    resume: () => indexer.resumeJob(),
+    cancel: () => indexer.cancelJob(),
+    exclude: ({ directory }) =>
+      indexer.applySettings({ ...settings, excludedPaths: [storage.resolvePath(directory)] }),
+  };
+
+  /** A transfer to the unmounted SD card rejects. */
+  function attemptTransfer(kind: TransferKind, { path, directory }: Step): Promise<unknown> {
+    return Promise.allSettled([transferFiles(kind, [path], directory, { resolveConflict })]);
+  }
+
+  function runStep(step: Step): unknown {
+    return stepHandlers[step.kind](step);
   }
 
   async function runFinalUpdate(): Promise<void> {

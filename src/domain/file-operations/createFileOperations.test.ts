@@ -4,7 +4,8 @@ import {
   createConflictResponder,
   createTestFileOperations,
 } from '../../../test/support/createTestFileOperations';
-import { readFileTree, SD_CARD } from '../../../test/support/readFileTree';
+import { SD_CARD } from '../../../test/support/createTestStorage';
+import { readFileTree } from '../../../test/support/readFileTree';
 import { FileOperationError } from '../../ports/FileSystem';
 
 describe.each([
@@ -69,17 +70,34 @@ test('a file moved to an excluded directory leaves the index', async () => {
   expect(await readIndexedTree()).toEqual({});
 });
 
-test('a batch continues past a deleted file, reports it and removes its entry', async () => {
-  const { storage, transferFiles, readIndexedTree } = await createTestFileOperations({
-    'a.txt': 'apple',
-    'b.txt': 'banana',
+describe('a batch whose first file was deleted outside the app', () => {
+  async function moveStaleSelection() {
+    const { storage, transferFiles, readIndexedTree } = await createTestFileOperations({
+      'a.txt': 'apple',
+      'b.txt': 'banana',
+    });
+    rmSync(storage.resolvePath('a.txt'));
+    const result = await transferFiles('move', ['a.txt', 'b.txt'], 'Target');
+    return { storage, result, readIndexedTree };
+  }
+
+  test('continues with the next file', async () => {
+    const { storage } = await moveStaleSelection();
+
+    expect(readFileTree(storage)).toEqual({ 'Target/b.txt': 'banana' });
   });
-  rmSync(storage.resolvePath('a.txt'));
 
-  const result = await transferFiles('move', ['a.txt', 'b.txt'], 'Target');
+  test('reports the file as missing', async () => {
+    const { result } = await moveStaleSelection();
 
-  expect(result.failures).toMatchObject([{ file: { name: 'a.txt' }, reason: 'missing' }]);
-  expect(await readIndexedTree()).toEqual({ 'Target/b.txt': 'banana' });
+    expect(result.failures).toMatchObject([{ file: { name: 'a.txt' }, reason: 'missing' }]);
+  });
+
+  test('removes the entry of the file', async () => {
+    const { readIndexedTree } = await moveStaleSelection();
+
+    expect(await readIndexedTree()).toEqual({ 'Target/b.txt': 'banana' });
+  });
 });
 
 test('a file on an unmounted volume is unreachable and keeps its entry', async () => {

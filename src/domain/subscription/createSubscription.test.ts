@@ -90,15 +90,20 @@ describe('verification', () => {
     expect(getState().level).toBe(expectedLevel);
   });
 
-  test('a purchase completed outside the app is granted and acknowledged on return', async () => {
+  test('a purchase completed outside the app is granted on return', async () => {
     const { billingClient, getState, returnToApp } = await launchSubscription();
-    billingClient.store.setState({
-      purchases: buildPurchases('premium', { isAcknowledged: false }),
-    });
+    billingClient.store.setState({ purchases: buildPurchases('premium') });
 
     await returnToApp();
 
     expect(getState().level).toBe('premium');
+  });
+
+  test('an unacknowledged purchase is acknowledged at launch', async () => {
+    const { billingClient } = await launchSubscription({
+      purchases: buildPurchases('premium', { isAcknowledged: false }),
+    });
+
     expect(billingClient.store.getState().purchases).toMatchObject([{ isAcknowledged: true }]);
   });
 
@@ -189,12 +194,19 @@ describe('grace period', () => {
 });
 
 describe('purchase', () => {
-  test('a purchase is granted and acknowledged', async () => {
-    const { billingClient, getState, subscription } = await launchSubscription();
+  test('a purchase is granted', async () => {
+    const { getState, subscription } = await launchSubscription();
 
     await subscription.purchaseLevel('standard');
 
     expect(getState().level).toBe('standard');
+  });
+
+  test('a purchase is acknowledged', async () => {
+    const { billingClient, subscription } = await launchSubscription();
+
+    await subscription.purchaseLevel('standard');
+
     expect(billingClient.store.getState().purchases).toMatchObject([{ isAcknowledged: true }]);
   });
 
