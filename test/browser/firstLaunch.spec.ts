@@ -3,9 +3,8 @@ import { expect } from '@playwright/test';
 import { DatabaseError } from '../../src/ports/Database';
 import { CHUNK_INSERT_SQL } from '../support/sqlPatterns';
 import { test } from './support/appFixture';
-import { failCalls } from './support/interceptCalls';
+import { failCalls, matchCalls } from './support/interceptCalls';
 import { pressButton, searchFor } from './support/pageSteps';
-import { matchCalls } from './support/searchSteps';
 
 const FIRST_LAUNCH = { isFirstLaunch: true, device: { isAccessGranted: false } };
 const SHORT_VIEWPORT = { width: 360, height: 680 };

@@ -3,9 +3,9 @@ import { expect, type Page } from '@playwright/test';
 import { buildNumberedFiles } from '../support/buildNumberedFiles';
 import { RESULT_PAGE_SQL } from '../support/sqlPatterns';
 import { test } from './support/appFixture';
-import { holdCalls } from './support/interceptCalls';
+import { holdCalls, matchCalls } from './support/interceptCalls';
 import { getResult, openTab, pressButton, searchFor } from './support/pageSteps';
-import { chooseSyntax, matchCalls, scrollResultsToEnd } from './support/searchSteps';
+import { chooseSyntax, scrollResultsToEnd } from './support/searchSteps';
 
 const FILES = buildNumberedFiles(130, 'apple');
 

@@ -2,9 +2,8 @@ import { expect, type Page } from '@playwright/test';
 
 import { DatabaseError } from '../../src/ports/Database';
 import { test } from '../browser/support/appFixture';
-import { failCalls, holdCalls } from '../browser/support/interceptCalls';
+import { failCalls, holdCalls, matchCalls } from '../browser/support/interceptCalls';
 import { openTab, pressButton } from '../browser/support/pageSteps';
-import { matchCalls } from '../browser/support/searchSteps';
 import { buildPdf } from '../documents/buildPdf';
 import { buildNumberedFiles } from '../support/buildNumberedFiles';
 import type { LaunchOptions } from '../support/prepareAppData';

@@ -1,15 +1,14 @@
 import { expect } from '@playwright/test';
 
+import { PATTERN_TIMEOUT_MS } from '../../src/engine/search/regex/compilePatternQuery';
 import { DatabaseError } from '../../src/ports/Database';
 import { test } from '../browser/support/appFixture';
-import { failCalls, holdCalls } from '../browser/support/interceptCalls';
+import { failCalls, holdCalls, matchCalls } from '../browser/support/interceptCalls';
 import { pressButton, searchFor } from '../browser/support/pageSteps';
-import { chooseSyntax, matchCalls, scrollResultsToEnd } from '../browser/support/searchSteps';
+import { chooseSyntax, scrollResultsToEnd } from '../browser/support/searchSteps';
 import { skipLaunchUpdate } from '../support/skipLaunchUpdate';
 import { CHUNK_INSERT_SQL, RESULT_INSERT_SQL, RESULT_PAGE_SQL } from '../support/sqlPatterns';
 import { captureScreen } from './captureScreen';
-
-const PATTERN_TIMEOUT_MS = 5000;
 
 test('no results @main', async ({ page, launchApp }) => {
   await launchApp();

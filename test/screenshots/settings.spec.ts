@@ -4,9 +4,8 @@ import { BYTES_PER_MB } from '../../src/engine/indexing/IndexSettings';
 import { DatabaseError } from '../../src/ports/Database';
 import { test } from '../browser/support/appFixture';
 import { openDirectories } from '../browser/support/explorerSteps';
-import { failCalls } from '../browser/support/interceptCalls';
+import { failCalls, matchCalls } from '../browser/support/interceptCalls';
 import { openTab, pressButton } from '../browser/support/pageSteps';
-import { matchCalls } from '../browser/support/searchSteps';
 import { CHUNK_INSERT_SQL } from '../support/sqlPatterns';
 import { captureScreen } from './captureScreen';
 
@@ -48,7 +47,7 @@ test('settings after a failed update, and without access', async ({ page, launch
   await captureScreen(page, '10a-settings-no-access');
 });
 
-test('storage and folders', async ({ page, launchApp }) => {
+test('roots', async ({ page, launchApp }) => {
   await launchApp({
     getSettings: ({ internalPath, sdCardPath, resolvePath }) => ({
       rootPaths: [
@@ -69,7 +68,7 @@ test('storage and folders', async ({ page, launchApp }) => {
   await captureScreen(page, '13b-storage-removal');
 });
 
-test('excluded folders', async ({ page, launchApp }) => {
+test('exclusions', async ({ page, launchApp }) => {
   await launchApp();
   await openTab(page, 'Settings');
   await pressButton(page, /^Excluded folders/);

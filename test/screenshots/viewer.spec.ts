@@ -5,16 +5,12 @@ import { rmSync } from 'node:fs';
 import { DatabaseError } from '../../src/ports/Database';
 import { test } from '../browser/support/appFixture';
 import { getEntryRow, openExplorer } from '../browser/support/explorerSteps';
-import { failCalls, holdCalls } from '../browser/support/interceptCalls';
+import { failCalls, holdCalls, matchCalls } from '../browser/support/interceptCalls';
 import { pressButton } from '../browser/support/pageSteps';
-import {
-  expectActiveHit,
-  getDocumentText,
-  isChunkQuery,
-  openResult,
-} from '../browser/support/viewerSteps';
+import { expectActiveHit, getDocumentText, openResult } from '../browser/support/viewerSteps';
 import { buildPdf } from '../documents/buildPdf';
 import { exhaustViewQuota } from '../support/exhaustViewQuota';
+import { CHUNK_READ_SQL } from '../support/sqlPatterns';
 import { captureScreen } from './captureScreen';
 
 async function openLease(page: Page): Promise<void> {
@@ -107,7 +103,7 @@ test('access is off', async ({ page, launchApp }) => {
 
 test('loading', async ({ page, launchApp }) => {
   await launchApp();
-  await holdCalls(page, isChunkQuery);
+  await holdCalls(page, matchCalls(CHUNK_READ_SQL));
   await openLease(page);
   await expect(page.getByLabel('Opening the file')).toBeVisible();
   await captureScreen(page, 'viewer-loading');
@@ -115,7 +111,7 @@ test('loading', async ({ page, launchApp }) => {
 
 test('a failure, and then a missing file', async ({ page, launchApp }) => {
   const storage = await launchApp();
-  await failCalls(page, isChunkQuery, new DatabaseError('other', 'Injected failure'));
+  await failCalls(page, matchCalls(CHUNK_READ_SQL), new DatabaseError('other', 'Injected failure'));
   await openLease(page);
   await expect(page.getByText('This file didn’t open')).toBeVisible();
   await captureScreen(page, 'viewer-failure');

@@ -2,21 +2,15 @@ import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import { View } from 'react-native';
 
-import type { IndexJob } from '../../engine/indexing/IndexJob';
 import { IconButton } from '../controls/IconButton';
 import { RipplePressable } from '../controls/RipplePressable';
-import { formatJobStatus, getProgressPercent } from '../format';
+import { formatJobStatus, getProgressPercent, type JobStatusInput } from '../format';
 import { AppText } from '../text/AppText';
-import { createThemedStyles, gutters, MIN_TOUCH_TARGET, radii, spacing } from '../theme';
+import { createThemedStyles, gutters, iconSizes, MIN_TOUCH_TARGET, radii, spacing } from '../theme';
 import { ProgressBar } from './ProgressBar';
 
-type JobProgress = Pick<
-  IndexJob,
-  'state' | 'scannedCount' | 'queuedCount' | 'indexedCount' | 'skippedCount'
->;
-
 interface IndexStatusBarProps {
-  readonly job: JobProgress;
+  readonly job: JobStatusInput;
   readonly onOpen: () => void;
   readonly onPause: () => void;
   readonly onResume: () => void;
@@ -49,7 +43,7 @@ export function IndexStatusBar({ job, onOpen, onPause, onResume }: IndexStatusBa
         />
       </RipplePressable>
       <View style={styles.button}>
-        <IconButton {...buttonProps} color="primary" iconSize={20} />
+        <IconButton {...buttonProps} color="primary" iconSize={iconSizes.medium} />
       </View>
     </View>
   );

@@ -1,4 +1,4 @@
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { View } from 'react-native';
 import Animated from 'react-native-reanimated';
 
 import { RipplePressable } from '../controls/RipplePressable';
@@ -17,15 +17,14 @@ import {
 interface SnackbarProps {
   readonly message: string;
   readonly action?: LabeledAction;
-  readonly style?: StyleProp<ViewStyle>;
 }
 
 /** Has its own margins. The host positions it and removes it after a timeout. */
-export function Snackbar({ message, action, style }: SnackbarProps) {
+export function Snackbar({ message, action }: SnackbarProps) {
   const styles = useStyles();
   const entranceStyle = useEntranceStyle('scale');
   return (
-    <Animated.View style={[styles.snackbar, entranceStyle, style]}>
+    <Animated.View style={[styles.snackbar, entranceStyle]}>
       <View accessible role="alert" aria-live="polite" style={styles.message}>
         <AppText color="inverseOnSurface">{message}</AppText>
       </View>

@@ -4,6 +4,8 @@ import { formatCount } from './numbers';
 
 type ProgressCounts = Pick<IndexJob, 'state' | 'queuedCount' | 'indexedCount' | 'skippedCount'>;
 
+export type JobStatusInput = ProgressCounts & Pick<IndexJob, 'scannedCount'>;
+
 /** A whole number from 0 to 100. It rounds down, so 100 means that no file is left. */
 export function getProgressPercent(job: ProgressCounts): number {
   if (job.state === 'done') {
@@ -17,9 +19,7 @@ export function getProgressPercent(job: ProgressCounts): number {
 }
 
 /** "Scanning · 1,207 files", "Indexing · 62%", "Paused · 62%", or `null` once the job has ended. */
-export function formatJobStatus(
-  job: ProgressCounts & Pick<IndexJob, 'scannedCount'>,
-): string | null {
+export function formatJobStatus(job: JobStatusInput): string | null {
   const percentLabel = job.queuedCount !== null && `${getProgressPercent(job)}%`;
   switch (job.state) {
     case 'scanning':

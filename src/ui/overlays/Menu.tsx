@@ -9,7 +9,6 @@ import type { LabeledAction } from '../LabeledAction';
 import { AppText } from '../text/AppText';
 import {
   createThemedStyles,
-  DISABLED_OPACITY,
   gutters,
   MIN_TOUCH_TARGET,
   radii,
@@ -28,7 +27,6 @@ const MENU_PADDING = spacing.sm;
 export interface MenuItem extends LabeledAction {
   readonly icon: LucideIcon;
   readonly isDestructive?: boolean;
-  readonly isDisabled?: boolean;
 }
 
 interface MenuProps {
@@ -76,9 +74,9 @@ export function Menu({ label, anchor, items, onClose }: MenuProps) {
               <RipplePressable
                 key={item.label}
                 role="menuitem"
-                disabled={item.isDisabled}
+
                 onPress={() => selectItem(item)}
-                style={[styles.item, item.isDisabled && styles.disabledItem]}
+                style={styles.item}
               >
                 <Icon icon={item.icon} color={color} />
                 <AppText variant="listTitle" color={color} numberOfLines={1} style={styles.label}>
@@ -109,6 +107,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     gap: spacing.lg,
     paddingHorizontal: spacing.lg,
   },
-  disabledItem: { opacity: DISABLED_OPACITY },
   label: { flex: 1 },
 }));

@@ -7,6 +7,11 @@ import type { RoutedCall } from '../../adapters/createRemoteServices';
 
 type CallPredicate = (call: RoutedCall) => boolean;
 
+/** Returns a predicate for the calls whose SQL or path matches `pattern`. */
+export function matchCalls(pattern: RegExp): CallPredicate {
+  return ({ args: [subject] }) => typeof subject === 'string' && pattern.test(subject);
+}
+
 /** Holds the matching calls until the returned function is called. */
 export async function holdCalls(page: Page, predicate: CallPredicate): Promise<() => void> {
   let releaseCalls: () => void = () => undefined;

@@ -2,7 +2,6 @@
 
 import { expect, type Page } from '@playwright/test';
 
-import type { RoutedCall } from '../../adapters/createRemoteServices';
 import { pressButton } from './pageSteps';
 
 export async function chooseSyntax(page: Page, syntaxLabel: string): Promise<void> {
@@ -19,9 +18,4 @@ export async function toggleSheetChip(page: Page, name: string): Promise<void> {
 export async function scrollResultsToEnd(page: Page): Promise<void> {
   await page.getByTestId('result-list').hover();
   await page.mouse.wheel(0, 100_000);
-}
-
-/** Returns a predicate for the calls whose SQL or path matches `pattern`. */
-export function matchCalls(pattern: RegExp): (call: RoutedCall) => boolean {
-  return ({ args: [subject] }) => typeof subject === 'string' && pattern.test(subject);
 }

@@ -2,8 +2,6 @@
 
 import { expect, type Locator, type Page } from '@playwright/test';
 
-import type { RoutedCall } from '../../adapters/createRemoteServices';
-import { CHUNK_READ_SQL } from '../../support/sqlPatterns';
 import { getResult, searchFor } from './pageSteps';
 
 export async function openResult(page: Page, queryText: string, fileName: string): Promise<void> {
@@ -22,9 +20,4 @@ export function getActiveHit(page: Page): Locator {
 export async function expectActiveHit(page: Page, position: string): Promise<void> {
   await expect(page.getByText(position, { exact: true })).toBeVisible();
   await expect(getActiveHit(page)).toBeInViewport({ ratio: 0.99 });
-}
-
-/** Matches the statement with which the Viewer reads chunks. */
-export function isChunkQuery({ args }: RoutedCall): boolean {
-  return CHUNK_READ_SQL.test(String(args[0]));
 }
