@@ -10,4 +10,9 @@ config.resolver.resolveRequest = (context, moduleName, platform) => {
   return context.resolveRequest(moduleContext, moduleName, platform);
 };
 
+// As in React Native's own configuration, a module is evaluated on first use instead of at launch.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
+
 module.exports = config;

@@ -1,3 +1,5 @@
+import './preloadLibraries';
+
 import type { Database } from '../ports/Database';
 import type { EngineServices } from '../ports/Services';
 import type { Engine } from './Engine';
