@@ -8,7 +8,7 @@
 import type { Factor } from './analyzePattern';
 import { countCharacters, listCharacters, type CharacterSet } from './CharacterSet';
 
-export const MATCH_ALL_GLOB = '*';
+const MATCH_ALL_GLOB = '*';
 
 const LETTER_CASE_COUNT = 2;
 const MIN_SELECTIVE_LENGTH = 3;
