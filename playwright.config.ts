@@ -38,7 +38,8 @@ export default defineConfig<DisplayOptions>({
   },
   projects: [
     { name: 'browser', testDir: 'test/browser' },
-    { name: 'light-and-dark', testDir: SCREENSHOT_DIRECTORY },
+    { name: 'light', testDir: SCREENSHOT_DIRECTORY },
+    { name: 'dark', testDir: SCREENSHOT_DIRECTORY, use: { colorScheme: 'dark' } },
     {
       name: 'compact',
       testDir: SCREENSHOT_DIRECTORY,
