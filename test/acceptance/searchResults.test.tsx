@@ -239,7 +239,7 @@ describe('the state of the index', () => {
     await pressCheckbox('Other 1');
 
     expect(await screen.findByText('The index was damaged')).toBeOnTheScreen();
-    await screen.findByText(/^4 files ready/);
+    await screen.findByText(/^3 files ready/);
     await pressButton('Search');
     await expectResults(['apple.jpg', 'large.py', 'pie.txt']);
   });
