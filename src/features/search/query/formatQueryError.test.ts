@@ -1,21 +1,12 @@
-import { parseQuery } from '../../../engine/query/parseQuery';
-import { QueryError } from '../../../engine/query/QueryError';
-import type { QuerySyntax } from '../../../engine/query/SearchQuery';
-import { compilePattern } from '../../../engine/search/regex/compilePattern';
+import { openNodeDatabase } from '../../../../test/adapters/openNodeDatabase';
+import { buildQuery, type QuerySyntax } from '../../../engine/query/SearchQuery';
+import { createSearchEngine } from '../../../engine/search/createSearchEngine';
 import { formatQueryError } from './formatQueryError';
 
-function getErrorMessage(syntax: Exclude<QuerySyntax, 'grep'>, text: string): string | null {
-  const options = { text, caseSensitive: false, maxTokenGap: 5 };
-  try {
-    if (syntax === 'regex') {
-      compilePattern({ ...options, syntax });
-    } else {
-      parseQuery({ ...options, syntax });
-    }
-    return null;
-  } catch (error) {
-    return error instanceof QueryError ? formatQueryError(error) : String(error);
-  }
+async function getErrorMessage(syntax: QuerySyntax, text: string): Promise<string | null> {
+  const searchEngine = createSearchEngine(await openNodeDatabase(':memory:'));
+  const error = searchEngine.validateQuery(buildQuery(text, { syntax }));
+  return error && formatQueryError(error);
 }
 
 test.each([
@@ -31,12 +22,12 @@ test.each([
     text: `${'('.repeat(33)}a`,
     expected: 'Parentheses are nested more than 32 deep at character 33. Remove some.',
   },
-])('Logical: $expected', ({ text, expected }) => {
-  expect(getErrorMessage('logical', text)).toBe(expected);
+])('Logical: $expected', async ({ text, expected }) => {
+  expect(await getErrorMessage('logical', text)).toBe(expected);
 });
 
-test('Proximity names the distance that is out of range', () => {
-  expect(getErrorMessage('proximity', 'a b ~51')).toBe(
+test('Proximity names the distance that is out of range', async () => {
+  expect(await getErrorMessage('proximity', 'a b ~51')).toBe(
     'The distance “~51” at character 5 must be a number from 1 to 50.',
   );
 });
@@ -54,6 +45,6 @@ test.each([
   { text: '(?z)a', expected: 'This pattern isn’t valid. Check “(?z” at character 1.' },
   { text: '\\w'.repeat(51), expected: 'This pattern is too complex.' },
   { text: 'a'.repeat(1001), expected: 'This search is too long. Shorten it to 1,000 characters.' },
-])('Regex: $expected', ({ text, expected }) => {
-  expect(getErrorMessage('regex', text)).toContain(expected);
+])('Regex: $expected', async ({ text, expected }) => {
+  expect(await getErrorMessage('regex', text)).toContain(expected);
 });
