@@ -5,7 +5,15 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import type { PageKind } from '../../../engine/extraction/Format';
 import type { DocumentOutline, DocumentPage } from '../../../engine/storage/IndexReader';
-import { BottomSheet, gutters, ListGroup, ListItem, spacing, TextField } from '../../../ui';
+import {
+  AppText,
+  BottomSheet,
+  gutters,
+  ListGroup,
+  ListItem,
+  spacing,
+  TextField,
+} from '../../../ui';
 import { formatNumber, formatPageLabel } from '../../../ui/format';
 import { listPageOptions } from './listPageOptions';
 
@@ -102,7 +110,11 @@ function PageList({ outline, pageKind, currentPageNumber, onSelectPage }: PageLi
             <ListItem
               control="radio"
               title={page.label ?? formatPageLabel(pageKind, page.pageNumber)}
-              value={page.hasText ? page.label && formatNumber(page.pageNumber) : 'No text'}
+              value={
+                <AppText color="onSurfaceVariant">
+                  {page.hasText ? page.label && formatNumber(page.pageNumber) : 'No text'}
+                </AppText>
+              }
               isChecked={page.pageNumber === currentPageNumber}
               isDisabled={!page.hasText}
               onPress={() => onSelectPage(page)}
