@@ -1,4 +1,4 @@
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
@@ -29,7 +29,7 @@ export function SwipeableRow({ swipe, children }: SwipeableRowProps) {
     <View onLayout={recordRowWidth}>
       <Animated.View aria-hidden style={[styles.action, actionStyle]}>
         <View style={styles.actionContent}>
-          <Icon icon={Trash2} size={iconSizes.medium} color="onError" />
+          <Icon icon={Trash} size={iconSizes.medium} color="onError" />
           <AppText variant="labelMedium" color="onError" numberOfLines={1}>
             Delete
           </AppText>

@@ -1,4 +1,4 @@
-import ExternalLink from 'lucide-react-native/icons/external-link';
+import SquareArrowOutUpRight from 'lucide-react-native/icons/square-arrow-out-up-right';
 import FolderSearch from 'lucide-react-native/icons/folder-search';
 import HardDrive from 'lucide-react-native/icons/hard-drive';
 import Share2 from 'lucide-react-native/icons/share-2';
@@ -76,7 +76,11 @@ function useMenuItems({ file, maxFileSizeMb }: SkippedFileRowProps): MenuItem[] 
 
   return [
     ...(exceedsSizeLimit(file.sizeBytes, maxFileSizeMb) ? [sizeLimitItem] : []),
-    { icon: ExternalLink, label: 'Open externally', onPress: () => void openExternally(file) },
+    {
+      icon: SquareArrowOutUpRight,
+      label: 'Open externally',
+      onPress: () => void openExternally(file),
+    },
     { icon: FolderSearch, label: 'Show in folder', onPress: () => void showInDirectory(file) },
     { icon: Share2, label: 'Share', onPress: () => void shareFiles([file]) },
     { icon: Trash, label: 'Delete', isDestructive: true, onPress: () => void deleteFiles([file]) },
