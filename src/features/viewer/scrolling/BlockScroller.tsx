@@ -30,10 +30,8 @@ interface BlockScrollerProps {
 export function BlockScroller({ blockWindow, content }: BlockScrollerProps) {
   const { blocks, target, topBlock } = content;
   const view = useDocument();
-  const { verticalRef, horizontalRef, targetRowsRef, isPositioned, markedTarget } = useTargetScroll(
-    blockWindow,
-    content,
-  );
+  const { verticalRef, horizontalRef, targetRowsRef, isPositioned, handleDragStart, markedTarget } =
+    useTargetScroll(blockWindow, content);
   const contentWidth = useMemo(
     () => Math.max(view.viewportWidth, ...blocks.map((block) => getBlockWidth(block, view))),
     [blocks, view],
@@ -71,6 +69,7 @@ export function BlockScroller({ blockWindow, content }: BlockScrollerProps) {
           showsVerticalScrollIndicator={false}
           scrollEventThrottle={16}
           onScroll={handleScroll}
+          onScrollBeginDrag={handleDragStart}
           onLayout={(event) =>
             blockWindow.updateViewport({ height: event.nativeEvent.layout.height })
           }

@@ -13,8 +13,11 @@ const TARGET_VIEWPORT_FRACTION = 0.24;
 const MAX_TARGET_VIEWPORT_FRACTION = 0.32;
 /** The part of the spare width that goes before the marker, where a row has its labels. */
 const LEADING_WIDTH_FRACTION = 0.75;
-/** Android's smooth scroll takes 250 ms, and reports no end. */
-const SCROLL_TIMEOUT_MS = 400;
+/**
+ * A smooth scroll reports no end. If blocks above the viewport were removed while it still ran, it
+ * would overshoot by their height.
+ */
+const SCROLL_TIMEOUT_MS = 1000;
 
 interface Bounds extends HorizontalBounds {
   readonly top: number;
@@ -63,6 +66,12 @@ export function useTargetScroll(blockWindow: BlockWindow, { blocks, target }: Wi
     horizontalRef,
     targetRowsRef,
     isPositioned: reachedTargetId !== null || target.offset === 0,
+    /** A drag ends the smooth scroll, so the window can slide at once. */
+    handleDragStart: () => {
+      if (reachedTargetId !== null) {
+        blockWindow.finishMove(reachedTargetId);
+      }
+    },
     markedTarget: {
       ...target,
       onMarkerLayout: (marker: ViewInstance) => void scrollToMarker(marker),
