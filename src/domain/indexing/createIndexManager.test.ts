@@ -24,11 +24,11 @@ async function launchManager(storage: TestStorage, deviceState?: Partial<FakeDev
   const manager = await createIndexManager({ engine, userData, storageAccess, services });
   const { jobStore } = engine.indexer;
 
-  function close(): Promise<void> {
+  function closeApp(): Promise<void> {
     manager.dispose();
     return engine.close();
   }
-  addCleanup(close);
+  addCleanup(closeApp);
 
   return {
     storage,
@@ -36,7 +36,7 @@ async function launchManager(storage: TestStorage, deviceState?: Partial<FakeDev
     engine,
     userData,
     manager,
-    close,
+    closeApp,
     getJobState: () => jobStore.getState().state,
     waitForJob: (state: IndexJobState) => waitForState(jobStore, (job) => job.state === state),
   };
@@ -54,9 +54,9 @@ async function launchAndStartJob() {
 }
 
 async function createIndexedStorage(): Promise<TestStorage> {
-  const { waitForJob, close, storage } = await launchAndStartJob();
+  const { waitForJob, closeApp, storage } = await launchAndStartJob();
   await waitForJob('done');
-  await close();
+  await closeApp();
   return storage;
 }
 
@@ -158,7 +158,7 @@ test.each(['pauseJob', 'cancelJob'] as const)(
   async (command) => {
     const firstLaunch = await launchAndStartJob();
     await firstLaunch.manager[command]();
-    await firstLaunch.close();
+    await firstLaunch.closeApp();
 
     const { manager, engine, getJobState, waitForJob } = await launchManager(firstLaunch.storage);
     await manager.updateSettings(() => ({ maxFileSizeMb: 20 }));
@@ -237,7 +237,7 @@ describe('a corrupt index', () => {
     const firstLaunch = await launchAndStartJob();
     const { storage } = firstLaunch;
     await firstLaunch.manager.updateSettings(addExclusion(storage.resolvePath('Docs')));
-    await firstLaunch.close();
+    await firstLaunch.closeApp();
     writeFileSync(storage.indexPath, 'not a database'.repeat(100));
 
     const { engine, waitForJob } = await launchManager(storage);
