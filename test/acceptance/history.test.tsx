@@ -1,9 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import type { HistoryEntry } from '../../src/user-data/createSearchHistory';
-import { findResult, openTab, pressButton } from '../support/appSteps';
+import { openTab, pressButton } from '../support/appSteps';
 import { buildHistoryEntry } from '../support/buildHistoryEntry';
 import { launchApp } from '../support/launchApp';
+import { expectResults } from '../support/searchSteps';
 
 async function openHistory(entries: readonly HistoryEntry[]): Promise<void> {
   await launchApp({
@@ -25,13 +26,16 @@ test('entries are grouped by local day', async () => {
   expect(headings).toEqual(['History', 'Today', 'Yesterday', 'Tuesday, Mar 5']);
 });
 
-test('tapping an entry runs it with its syntax and match case', async () => {
-  await openHistory([buildHistoryEntry('INV-\\d+', { syntax: 'regex', caseSensitive: true })]);
+test('tapping an entry runs it with all of its options', async () => {
+  await openHistory([
+    buildHistoryEntry('INV-\\d+', { syntax: 'grep', caseSensitive: true, mode: 'brief' }),
+  ]);
 
-  await pressButton(/Regex · Full · Match case/);
+  await pressButton(/Grep · Brief · Match case/);
 
-  expect(await findResult('upper.txt')).toBeOnTheScreen();
-  expect(screen.getByText('1 file')).toBeOnTheScreen();
+  await expectResults(['upper.txt']);
+  expect(screen.getByRole('button', { name: 'How to search: Grep' })).toBeOnTheScreen();
+  expect(screen.getByRole('radio', { name: 'Brief' })).toBeChecked();
 });
 
 test('the accessibility action deletes an entry', async () => {
